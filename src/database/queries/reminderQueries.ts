@@ -1,0 +1,68 @@
+import { type Reminder, reminderSchema, type ServiceEntry } from '@/src/domain/entities';
+import type { LocalDate } from '@/src/domain/localDate';
+import { applyServiceEdit, resetReminder } from '@/src/domain/reminderReset';
+import { getReminderStates, type ReminderState } from '@/src/domain/reminderStatus';
+
+import type { SqlConnection } from '../SqlConnection';
+import { selectEntities, selectEntityById, upsertEntities } from '../tableAccess';
+import { REMINDERS_TABLE, SERVICE_ENTRIES_TABLE } from '../tables';
+import { selectSettings } from './settingsQueries';
+import { selectCurrentOdometer, selectVehicleReminders } from './vehicleQueries';
+
+export function selectLinkedReminders(
+  connection: SqlConnection,
+  serviceId: string,
+): Promise<Reminder[]> {
+  return selectEntities(connection, REMINDERS_TABLE, 'linkedServiceId = ?', [serviceId]);
+}
+
+export async function selectReminderStates(
+  connection: SqlConnection,
+  vehicleId: string,
+  today: LocalDate,
+): Promise<ReminderState[]> {
+  const reminders = await selectVehicleReminders(connection, vehicleId);
+  const currentOdometer = await selectCurrentOdometer(connection, vehicleId);
+  const { dueSoonDistance } = await selectSettings(connection);
+  return getReminderStates(reminders, { currentOdometer, today, dueSoonDistance });
+}
+
+export function upsertReminder(connection: SqlConnection, reminder: Reminder): Promise<void> {
+  return upsertEntities(connection, REMINDERS_TABLE, [reminderSchema.parse(reminder)]);
+}
+
+export async function resetReminderFromService(
+  connection: SqlConnection,
+  reminderId: string,
+  serviceId: string,
+): Promise<void> {
+  const reminder = await selectEntityById(connection, REMINDERS_TABLE, reminderId);
+  if (!reminder) throw new Error(`Reminder not found: reminderId=${reminderId}`);
+  const service = await selectEntityById(connection, SERVICE_ENTRIES_TABLE, serviceId);
+  if (!service) throw new Error(`Service entry not found: serviceId=${serviceId}`);
+  await upsertReminder(connection, resetReminder(reminder, service));
+}
+
+/** Must run before `service` is written, because it compares with the stored version. */
+export async function updateLinkedReminders(
+  connection: SqlConnection,
+  service: ServiceEntry,
+): Promise<void> {
+  const storedService = await selectEntityById(connection, SERVICE_ENTRIES_TABLE, service.id);
+  if (!storedService) return;
+  for (const reminder of await selectLinkedReminders(connection, service.id)) {
+    await upsertReminder(connection, applyServiceEdit(reminder, storedService, service));
+  }
+}
+
+/** Leaves a reminder alone that has been linked to another service in the meantime. */
+export function restoreReminderLink(
+  connection: SqlConnection,
+  reminderId: string,
+  serviceId: string,
+): Promise<void> {
+  return connection.runStatement(
+    'UPDATE reminders SET linkedServiceId = ? WHERE id = ? AND linkedServiceId IS NULL',
+    [serviceId, reminderId],
+  );
+}

@@ -1,0 +1,58 @@
+import { countDaysBetween, type LocalDate } from './localDate';
+import type { LogRecord } from './logRecords';
+
+export type OdometerReading = { id: string; date: LocalDate; odometer: number };
+
+export type OdometerWarning = {
+  kind: 'lowerThanEarlier' | 'higherThanLater' | 'largeIncrease';
+  /** The stored reading that the candidate conflicts with. */
+  reading: OdometerReading;
+};
+
+const LARGE_INCREASE_DISTANCE = 10_000;
+const LARGE_INCREASE_DAILY_DISTANCE = 1_000;
+
+/** Returns the entries that have an odometer, in the order of `records`. */
+export function getOdometerReadings(records: readonly LogRecord[]): OdometerReading[] {
+  return records
+    .map((record) => record.entry)
+    .filter((entry): entry is typeof entry & OdometerReading => entry.odometer !== null);
+}
+
+/** Returns the last of the sorted `readings` up to the candidate's date, except the candidate. */
+export function findPreviousReading(
+  readings: readonly OdometerReading[],
+  candidate: Pick<OdometerReading, 'id' | 'date'>,
+): OdometerReading | null {
+  return readings.findLast(({ id, date }) => id !== candidate.id && date <= candidate.date) ?? null;
+}
+
+function isLargeIncrease(previous: OdometerReading, candidate: OdometerReading): boolean {
+  const distance = candidate.odometer - previous.odometer;
+  const dayCount = countDaysBetween(previous.date, candidate.date);
+  return distance > LARGE_INCREASE_DISTANCE && distance > dayCount * LARGE_INCREASE_DAILY_DISTANCE;
+}
+
+/** Checks `candidate` against the sorted `readings`, ignoring its own stored version. */
+export function findOdometerWarning(
+  readings: readonly OdometerReading[],
+  candidate: OdometerReading,
+): OdometerWarning | null {
+  const otherReadings = readings.filter(({ id }) => id !== candidate.id);
+
+  const earlierReading = otherReadings.findLast(
+    ({ date, odometer }) => date < candidate.date && odometer > candidate.odometer,
+  );
+  if (earlierReading) return { kind: 'lowerThanEarlier', reading: earlierReading };
+
+  const laterReading = otherReadings.find(
+    ({ date, odometer }) => date > candidate.date && odometer < candidate.odometer,
+  );
+  if (laterReading) return { kind: 'higherThanLater', reading: laterReading };
+
+  const previousReading = findPreviousReading(readings, candidate);
+  if (previousReading && isLargeIncrease(previousReading, candidate)) {
+    return { kind: 'largeIncrease', reading: previousReading };
+  }
+  return null;
+}

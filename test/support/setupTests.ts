@@ -1,0 +1,24 @@
+import { format } from 'node:util';
+
+import { configureGlobal } from 'fast-check';
+
+configureGlobal({ seed: 20261024, numRuns: 50 });
+
+let unexpectedMessages = [];
+
+// Any warning fails the test, except the logged cause of a failure that the test injected.
+function recordMessage(...parts) {
+  const message = format(...parts);
+  if (!message.includes('Injected failure')) unexpectedMessages.push(message);
+}
+
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(recordMessage);
+  jest.spyOn(console, 'error').mockImplementation(recordMessage);
+});
+
+afterEach(() => {
+  const messages = unexpectedMessages;
+  unexpectedMessages = [];
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
+});
