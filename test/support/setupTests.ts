@@ -4,6 +4,10 @@ import { configureGlobal } from 'fast-check';
 
 configureGlobal({ seed: 20261024, numRuns: 50 });
 
+// Hermes has neither, so zip.js uses its JavaScript codec on Expo's stream polyfill.
+delete globalThis.CompressionStream;
+delete globalThis.DecompressionStream;
+
 let unexpectedMessages = [];
 
 // Any warning fails the test, except the logged cause of a failure that the test injected.
