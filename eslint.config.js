@@ -43,6 +43,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // dev/ is a package of its own, in which `@/` imports would count as external.
+    files: ['dev/**'],
+    settings: { 'import/internal-regex': '^@/' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

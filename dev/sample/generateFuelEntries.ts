@@ -1,8 +1,9 @@
 
+import { getDayOfYear } from 'date-fns/getDayOfYear';
+
 import { calculateTotalCost, roundDecimal } from '@/src/domain/decimal';
 import type { FuelEntry } from '@/src/domain/entities';
 import { type LocalDate, parseLocalDate } from '@/src/domain/localDate';
-import { getDayOfYear } from 'date-fns/getDayOfYear';
 
 import { createRandomGenerator } from './createRandomGenerator';
 import { createSampleEntry, getSampleEntryId } from './createSampleEntry';

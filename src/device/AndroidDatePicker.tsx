@@ -1,0 +1,31 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+
+import { convertToLocalDate, parseLocalDate } from '@/src/domain/localDate';
+import { logError } from '@/src/lib/logError';
+
+import type { DatePickerProps } from './DeviceAdapters';
+
+/** Shows the system date dialog while mounted. */
+export function AndroidDatePicker({ date, maxDate, onClose }: DatePickerProps): null {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseLocalDate(date),
+      maximumDate: parseLocalDate(maxDate),
+      onValueChange: (_event, selectedDate) => onClose(convertToLocalDate(selectedDate)),
+      onDismiss: () => onClose(null),
+      onError: (error) => {
+        logError('Opening the date picker', error);
+        onClose(null);
+      },
+    });
+  });
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+}
