@@ -1,0 +1,44 @@
+import { roundDistance, roundQuantity } from '../decimal';
+import { calculateAverageEconomy } from '../economy';
+import type { LogRecord } from '../logRecords';
+import { type Costs, countServices, sumCostsByGroup } from './costs';
+import type { LogSlice } from './logSlice';
+
+/** Distances and volumes are in the vehicle's units. */
+export type Summary = {
+  costs: Costs;
+  /** The maximum odometer minus the minimum odometer. */
+  distance: number;
+  /** Null when `distance` is 0. */
+  costPerDistance: number | null;
+  /** Distance per volume. Null when no interval has an economy. */
+  averageEconomy: number | null;
+  volume: number;
+  fillUpCount: number;
+  serviceCount: number;
+};
+
+function calculateDistance(records: readonly LogRecord[]): number {
+  let minOdometer = Infinity;
+  let maxOdometer = -Infinity;
+  for (const { entry } of records) {
+    if (entry.odometer === null) continue;
+    if (entry.odometer < minOdometer) minOdometer = entry.odometer;
+    if (entry.odometer > maxOdometer) maxOdometer = entry.odometer;
+  }
+  return maxOdometer > minOdometer ? roundDistance(maxOdometer - minOdometer) : 0;
+}
+
+export function calculateSummary({ records, fuelEntries, intervals }: LogSlice): Summary {
+  const costs = sumCostsByGroup(records);
+  const distance = calculateDistance(records);
+  return {
+    costs,
+    distance,
+    costPerDistance: distance > 0 ? costs.total / distance : null,
+    averageEconomy: calculateAverageEconomy(intervals),
+    volume: roundQuantity(fuelEntries.reduce((volume, entry) => volume + entry.volume, 0)),
+    fillUpCount: fuelEntries.length,
+    serviceCount: countServices(records),
+  };
+}
