@@ -7,7 +7,9 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test', '<rootDir>/src'],
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
   transform: {
+    '\\.css$': '<rootDir>/test/support/cssTransformer.js',
     [SOURCE_PATTERN]: [
       transformer,
       {
@@ -16,6 +18,7 @@ module.exports = {
       },
     ],
   },
+  setupFiles: ['<rootDir>/test/support/mockNativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
   testTimeout: 60_000,
 };

@@ -2,6 +2,8 @@ import { format } from 'node:util';
 
 import { configureGlobal } from 'fast-check';
 
+import { DEFAULT_TIME_ZONE, setTimeZone } from './timeZone';
+
 configureGlobal({ seed: 20261024, numRuns: 50 });
 
 // Hermes has neither, so zip.js uses its JavaScript codec on Expo's stream polyfill.
@@ -17,6 +19,7 @@ function recordMessage(...parts) {
 }
 
 beforeEach(() => {
+  setTimeZone(DEFAULT_TIME_ZONE);
   jest.spyOn(console, 'warn').mockImplementation(recordMessage);
   jest.spyOn(console, 'error').mockImplementation(recordMessage);
 });

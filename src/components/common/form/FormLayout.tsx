@@ -1,0 +1,45 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenLayout } from '../ScreenLayout';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** Laid out as a row that stays above the keyboard. */
+  footer: ReactNode;
+  children: ReactNode;
+};
+
+/** Keeps the hint, error or suggestions beneath the focused input in view. */
+const FOCUSED_INPUT_MARGIN = 72;
+
+export function FormLayout({ title, subtitle, footer, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <ScreenLayout title={title} subtitle={subtitle} exitButton="close" background="surface">
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          className="border-t border-border bg-surface"
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            className="flex-row items-center gap-3 px-4 py-2.5"
+          >
+            {footer}
+          </View>
+        </View>
+      </KeyboardStickyView>
+    </ScreenLayout>
+  );
+}

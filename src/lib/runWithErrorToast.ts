@@ -1,0 +1,15 @@
+import { logError } from './logError';
+import { showErrorToast } from './toasts';
+
+/** Runs `operation`. When it throws, logs the cause and shows `failureMessage`. */
+export async function runWithErrorToast(
+  operation: () => Promise<unknown>,
+  failureMessage = 'Could not save, try again',
+): Promise<void> {
+  try {
+    await operation();
+  } catch (error) {
+    logError('User action', error);
+    showErrorToast(failureMessage);
+  }
+}
