@@ -1,0 +1,125 @@
+import { UserFacingError } from '@/src/lib/UserFacingError';
+
+import type { ColumnMatching } from './columnMatching';
+import { type ColumnField, isKnownHeader } from './headerRules';
+import {
+  describeSkippedRow,
+  type RowDetails,
+  SKIP_REASONS,
+  type SourceUnits,
+  type TableDescription,
+} from './ImportFormat';
+import { describeService } from './serviceDetails';
+import {
+  detectDistanceUnit,
+  detectFuelUnit,
+  isFullTank,
+  isMarked,
+  joinTexts,
+  normalizeText,
+} from '../parsing/cellText';
+import { type CsvRow, getCell } from '../parsing/csvRows';
+import { CsvTable, MAX_HEADER_ROW_COUNT } from '../parsing/CsvTable';
+import { isWrittenDate } from '../parsing/dateColumn';
+import { hasNonZeroDigit } from '../parsing/numberColumn';
+
+type Columns = ColumnMatching['columns'];
+
+const MAX_COLUMN_COUNT = 200;
+const MIN_KNOWN_HEADER_COUNT = 2;
+const FUEL_CATEGORY_PATTERN =
+  /^((re)?fuel(l?ing)?( ?up)?|gas|gasolin[ae]|petrol|diesel|fill ?up|charg(e|ing)|regular|premium|unleaded|super|e\d+|\d+|tanken|benzina?|essence|carburante?|combusti(ble|vel)|abastecimento)$/;
+const HUNDREDTHS_HEADER_PATTERN = /pence|\bcents?\b|¢|\b[pc]pl\b|\b(p|c|ct) ?(\/|per)|\bp$/;
+
+function countKnownHeaders({ cells }: CsvRow): number {
+  const headers = cells.slice(0, MAX_COLUMN_COUNT);
+  return headers.some(isWrittenDate) ? 0 : headers.filter(isKnownHeader).length;
+}
+
+function isDataRow({ cells }: CsvRow): boolean {
+  return cells.some(isWrittenDate) && cells.filter(hasNonZeroDigit).length >= 2;
+}
+
+/** Returns -1 when the file starts with its data. */
+function findHeaderIndex(rows: readonly CsvRow[]): number {
+  const knownHeaderCounts = rows.map(countKnownHeaders);
+  const maxCount = Math.max(...knownHeaderCounts);
+  if (maxCount >= MIN_KNOWN_HEADER_COUNT) return knownHeaderCounts.indexOf(maxCount);
+  const firstDataIndex = rows.findIndex(isDataRow);
+  if (firstDataIndex >= 0) return firstDataIndex - 1;
+  throw new UserFacingError(
+    'No records were found. The file needs a row of headers, and a date in each row below it.',
+  );
+}
+
+/** Returns the table below the titles of a file that is in no known format. */
+export function findSpreadsheetTable(rows: readonly CsvRow[]): CsvTable {
+  const headerIndex = findHeaderIndex(rows.slice(0, MAX_HEADER_ROW_COUNT));
+  const dataRows = rows.slice(headerIndex + 1);
+  const [firstDataRow] = dataRows;
+  if (!firstDataRow) throw new UserFacingError('The file has headers but no records.');
+  const headers = rows[headerIndex]?.cells ?? firstDataRow.cells.map(() => '');
+  return new CsvTable(headers.slice(0, MAX_COLUMN_COUNT), dataRows);
+}
+
+/** Returns the units that the headers name. The owner can change them. */
+export function detectHeaderUnits(table: CsvTable, columns: Columns): SourceUnits {
+  // A trip or economy header names the odometer's unit too, unless the headers disagree.
+  const [otherUnit = null, conflictingUnit] = new Set(
+    table.headers.map(detectDistanceUnit).filter(Boolean),
+  );
+  return {
+    distanceUnit:
+      detectDistanceUnit(table.getHeader(columns.odometer)) ?? (conflictingUnit ? null : otherUnit),
+    fuelUnit:
+      detectFuelUnit(table.getHeader(columns.volume)) ??
+      detectFuelUnit(table.getHeader(columns.pricePerUnit)),
+  };
+}
+
+function describeRow(row: CsvRow, columns: Columns): RowDetails {
+  function getText(field: ColumnField): string {
+    return getCell(row, columns[field]);
+  }
+
+  const texts = {
+    title: getText('title'),
+    category: getText('category'),
+    shop: getText('shop'),
+    notes: getText('note'),
+  };
+  const label = normalizeText(texts.category || texts.title);
+  const hasFuelColumns = (columns.volume ?? columns.pricePerUnit) !== undefined;
+  const hasFuelAmount = hasNonZeroDigit(getText('volume') + getText('pricePerUnit'));
+  if (hasFuelAmount || FUEL_CATEGORY_PATTERN.test(label) || (hasFuelColumns && label === '')) {
+    const isPartial = isMarked(getText('partialTank')) && !/^full/i.test(getText('partialTank'));
+    return {
+      kind: 'fuel',
+      fullTank: isFullTank(getText('fullTank')) && !isPartial && !label.startsWith('partial'),
+      missedPrevious: isMarked(getText('missedPrevious')),
+      note: joinTexts([texts.shop, texts.title, texts.notes]),
+    };
+  }
+  if (/^(purchase|bought|sale|sold)$/.test(label)) return describeSkippedRow(SKIP_REASONS.purchase);
+  if (/^(income|refund)$/.test(label)) return describeSkippedRow(SKIP_REASONS.income);
+  if (label === 'trip') return describeSkippedRow(SKIP_REASONS.trip);
+  return label === '' && columns.totalCost === undefined
+    ? { kind: 'odometer' }
+    : describeService(texts);
+}
+
+export function describeSpreadsheet(table: CsvTable, columns: Columns): TableDescription {
+  return {
+    table,
+    columns,
+    isPriceInHundredths: HUNDREDTHS_HEADER_PATTERN.test(
+      normalizeText(table.getHeader(columns.pricePerUnit)),
+    ),
+    getVehicle: (row) => ({
+      name: getCell(row, columns.vehicleName),
+      distanceUnit: detectDistanceUnit(getCell(row, columns.distanceUnit ?? columns.odometer)),
+      fuelUnit: detectFuelUnit(getCell(row, columns.fuelUnit ?? columns.volume)),
+    }),
+    describeRow: (row) => describeRow(row, columns),
+  };
+}

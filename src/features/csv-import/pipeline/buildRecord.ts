@@ -1,0 +1,93 @@
+import { roundMoney } from '@/src/domain/decimal';
+import { LIMITS } from '@/src/domain/entities';
+import { type FuelAmounts, resolveFuelAmounts } from '@/src/domain/fuelAmounts';
+import type { LocalDate } from '@/src/domain/localDate';
+import type { LogRecord } from '@/src/domain/logRecords';
+
+import type { NumberField, RowDetails } from '../formats/ImportFormat';
+import { joinTexts } from '../parsing/cellText';
+
+export type RowValues = Record<NumberField, number | null> & { date: LocalDate };
+
+/** Why a row is left out, in the owner's words. */
+export type RowFailure = { reason: string };
+
+/** Stands in until the import is committed, so that the preview can use the entity types. */
+export const PENDING_IDENTITY = { id: 'pending', createdAt: '1970-01-01T00:00:00.000Z' };
+
+/** Ends text over `maxLength` with an ellipsis, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+function deriveFuelAmounts(values: RowValues, hasExactValues: boolean): FuelAmounts {
+  if (hasExactValues && values.volume !== null && values.totalCost !== null) return values;
+  return resolveFuelAmounts({
+    volume: values.volume || null,
+    pricePerUnit: values.pricePerUnit || null,
+    totalCost: values.totalCost || null,
+  });
+}
+
+/** Returns the row's record in the file's units. Its notes may still exceed their limit. */
+export function buildRecord(
+  details: Exclude<RowDetails, { kind: 'skipped' }>,
+  values: RowValues,
+  hasExactValues: boolean,
+): LogRecord | RowFailure {
+  const { id, createdAt } = PENDING_IDENTITY;
+  const { date } = values;
+  const odometer = hasExactValues ? values.odometer : values.odometer || null;
+
+  if (details.kind === 'service') {
+    const title = truncateText(details.title, LIMITS.titleLength);
+    const shop = truncateText(details.shop, LIMITS.shopLength);
+    // The notes keep the whole of a title or shop that had to be truncated.
+    const fullTexts = [details.title, details.shop].filter(
+      (text) => text !== title && text !== shop,
+    );
+    const notes = joinTexts([...fullTexts, details.notes], '\n') || null;
+    const cost = roundMoney(values.totalCost ?? 0);
+    return {
+      kind: 'service',
+      entry: {
+        id,
+        vehicleId: id,
+        createdAt,
+        date,
+        odometer,
+        types: details.types,
+        title,
+        cost,
+        shop: shop || null,
+        notes,
+      },
+    };
+  }
+
+  if (odometer === null) return { reason: 'The odometer is missing.' };
+  if (details.kind === 'odometer') {
+    return { kind: 'odometer', entry: { id, vehicleId: id, createdAt, date, odometer } };
+  }
+
+  const { volume, pricePerUnit, totalCost } = deriveFuelAmounts(values, hasExactValues);
+  if (!volume) return { reason: 'The volume is missing.' };
+  const { fullTank, missedPrevious, note } = details;
+  return {
+    kind: 'fuel',
+    entry: {
+      id,
+      vehicleId: id,
+      createdAt,
+      date,
+      odometer,
+      volume,
+      pricePerUnit,
+      totalCost: totalCost ?? 0,
+      fullTank,
+      missedPrevious,
+      note: note || null,
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { calculateFuelIntervals, type FuelInterval } from '@/src/domain/economy';
+import type { VehicleRecords } from '@/src/domain/entities';
+import type { DateRange } from '@/src/domain/localDate';
+import { compareEntries, type LogRecord } from '@/src/domain/logRecords';
+
+import type { ImportPlan, VehiclePlan } from './planImport';
+
+type EntryLists = Pick<VehicleRecords, 'fuelEntries' | 'serviceEntries' | 'odometerEntries'>;
+
+/** What a plan adds, over all of its vehicles. */
+export type PlanSummary = EntryLists & { recordCount: number; dateRange: DateRange | null };
+
+export function splitRecordsByKind(records: readonly LogRecord[]): EntryLists {
+  return {
+    fuelEntries: records.filter((record) => record.kind === 'fuel').map(({ entry }) => entry),
+    serviceEntries: records.filter((record) => record.kind === 'service').map(({ entry }) => entry),
+    odometerEntries: records
+      .filter((record) => record.kind === 'odometer')
+      .map(({ entry }) => entry),
+  };
+}
+
+export function summarizePlan({ vehicles }: ImportPlan): PlanSummary {
+  const records = vehicles.flatMap((vehicle) => vehicle.records);
+  const dates = records.map(({ entry }) => entry.date).sort();
+  const [startDate, endDate] = [dates[0], dates.at(-1)];
+  return {
+    ...splitRecordsByKind(records),
+    recordCount: records.length,
+    dateRange: startDate && endDate ? { startDate, endDate } : null,
+  };
+}
+
+/** Returns the intervals that the added fill-ups close, as the Log will show them. */
+export function calculatePlannedIntervals({ records, storedRecords }: VehiclePlan): FuelInterval[] {
+  const { fuelEntries } = splitRecordsByKind([...storedRecords, ...records]);
+  const storedIds = new Set(storedRecords.map(({ entry }) => entry.id));
+  return calculateFuelIntervals(fuelEntries.sort(compareEntries)).filter(
+    ({ closingEntryId }) => !storedIds.has(closingEntryId),
+  );
+}
