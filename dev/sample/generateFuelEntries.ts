@@ -1,4 +1,3 @@
-
 import { getDayOfYear } from 'date-fns/getDayOfYear';
 
 import { calculateTotalCost, roundDecimal } from '@/src/domain/decimal';

@@ -10,6 +10,7 @@ import { isExpenseOnly } from '@/src/domain/serviceTypes';
 
 import { createSampleEntry, getSampleEntryId } from './createSampleEntry';
 import { generateFuelEntries } from './generateFuelEntries';
+import { generateSamplePhotos } from './samplePhotos';
 import type { ServiceProfile, VehicleProfile } from './VehicleProfile';
 import { BLUE_HATCH } from './vehicles/blueHatch';
 import { CITY_EV } from './vehicles/cityEv';
@@ -90,6 +91,6 @@ export function generateSampleGarage(today: LocalDate): GarageRecords {
     serviceEntries: PROFILES.flatMap((profile) => generateServiceEntries(profile, today)),
     odometerEntries: PROFILES.flatMap((profile) => generateOdometerEntries(profile, today)),
     reminders: PROFILES.flatMap((profile) => generateReminders(profile, today)),
-    photos: [],
+    photos: generateSamplePhotos(today),
   };
 }

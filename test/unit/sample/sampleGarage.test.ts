@@ -73,3 +73,12 @@ test('Blue hatch has one overdue reminder and one that is due soon', async () =>
     { status: 'dueSoon', reminder: { title: 'Brake check' } },
   ]);
 });
+
+test('every sample photo except one has a file', async () => {
+  const { repository, adapters } = await openTestRepository();
+
+  await loadSampleGarage(repository, adapters);
+
+  const photoIds = await repository.getPhotoIds();
+  expect(await adapters.fileStore.listFileNames('photos')).toHaveLength(photoIds.length - 1);
+});
