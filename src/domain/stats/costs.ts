@@ -14,7 +14,6 @@ export type CostCategory = {
   /** In SERVICE_TYPES order. Empty for fuel. */
   types: ServiceType[];
   cost: number;
-  recordCount: number;
 };
 
 /** An odometer reading has no cost, so its group has no effect on any sum. */
@@ -52,11 +51,10 @@ export function sumCostsByCategory(records: readonly LogRecord[]): CostCategory[
     const key = record.kind === 'service' ? types.join('+') : record.kind;
     let category = categories.get(key);
     if (!category) {
-      category = { key, group: getCostGroup(record), types, cost: 0, recordCount: 0 };
+      category = { key, group: getCostGroup(record), types, cost: 0 };
       categories.set(key, category);
     }
     category.cost = addMoney(category.cost, getRecordCost(record));
-    category.recordCount += 1;
   }
   return [...categories.values()]
     .filter((category) => category.cost > 0)

@@ -1,3 +1,4 @@
+import type { FuelInterval } from '../economy';
 import type { DateRange, LocalDate } from '../localDate';
 import { type CostCategory, type Costs, sumCostsByCategory, sumCostsByGroup } from './costs';
 import { type LogSlice, sliceLog } from './logSlice';
@@ -10,12 +11,13 @@ export type CostBar = { range: DateRange; costs: Costs };
 /** The data of the three charts. */
 export type PeriodStats = {
   range: DateRange;
+  recordCount: number;
   /** Oldest first, with one bar for each period, including those without records. */
   bars: CostBar[];
   economyTrend: Trend | null;
   priceTrend: Trend | null;
-  /** The number of intervals that `economyTrend` excludes. */
-  outlierCount: number;
+  /** The intervals that `economyTrend` excludes, oldest first. */
+  outliers: FuelInterval[];
 };
 
 /** The data of the cards, which cover either the whole chart or one bar. */
@@ -27,16 +29,17 @@ export function calculatePeriodStats(
   today: LocalDate,
 ): PeriodStats {
   const range = getChartRange(period, today);
-  const { intervals, fuelEntries } = sliceLog(log, range);
+  const { records, intervals, fuelEntries } = sliceLog(log, range);
   return {
     range,
+    recordCount: records.length,
     bars: splitRange(range, period).map((barRange) => ({
       range: barRange,
       costs: sumCostsByGroup(sliceLog(log, barRange).records),
     })),
     economyTrend: buildEconomyTrend(intervals, period),
     priceTrend: buildPriceTrend(fuelEntries, period),
-    outlierCount: intervals.filter((interval) => interval.outlier).length,
+    outliers: intervals.filter((interval) => interval.outlier),
   };
 }
 

@@ -13,6 +13,10 @@ export type Summary = {
   costPerDistance: number | null;
   /** Distance per volume. Null when no interval has an economy. */
   averageEconomy: number | null;
+  /** The number of intervals that `averageEconomy` includes. */
+  intervalCount: number;
+  /** The number of intervals that `averageEconomy` excludes. */
+  outlierCount: number;
   volume: number;
   fillUpCount: number;
   serviceCount: number;
@@ -32,11 +36,14 @@ function calculateDistance(records: readonly LogRecord[]): number {
 export function calculateSummary({ records, fuelEntries, intervals }: LogSlice): Summary {
   const costs = sumCostsByGroup(records);
   const distance = calculateDistance(records);
+  const outlierCount = intervals.filter((interval) => interval.outlier).length;
   return {
     costs,
     distance,
     costPerDistance: distance > 0 ? costs.total / distance : null,
     averageEconomy: calculateAverageEconomy(intervals),
+    intervalCount: intervals.length - outlierCount,
+    outlierCount,
     volume: roundQuantity(fuelEntries.reduce((volume, entry) => volume + entry.volume, 0)),
     fillUpCount: fuelEntries.length,
     serviceCount: countServices(records),

@@ -1,0 +1,76 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { G, Rect } from 'react-native-svg';
+
+import type { CostBar } from '@/src/domain/stats/periodStats';
+import { useThemeColors } from '@/src/hooks/useThemeColors';
+
+import { COST_GROUP_STYLES } from '../costGroupStyles';
+import { type Axis, BASELINE_Y } from './axis';
+import { calculateBarSegments, MIN_SEGMENT_HEIGHT } from './barGeometry';
+
+type Props = { bars: readonly CostBar[]; selectedBar: CostBar | null; axis: Axis; width: number };
+
+const BAR_WIDTH_RATIO = 0.62;
+const MAX_BAR_WIDTH = 32;
+const CORNER_RADIUS = 3;
+const UNSELECTED_OPACITY = 0.45;
+
+const GROWTH_TIMING = {
+  duration: 350,
+  easing: Easing.out(Easing.cubic),
+  reduceMotion: ReduceMotion.System,
+};
+
+const styles = StyleSheet.create({ layer: { position: 'absolute', transformOrigin: 'bottom' } });
+
+/** Draws the stacked bars, which grow from the baseline on mount. */
+export function BarShapes({ bars, selectedBar, axis, width }: Props): ReactElement {
+  const colors = useThemeColors();
+  const scale = useSharedValue(0);
+  const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: scale.get() }] }));
+  useEffect(() => scale.set(withTiming(1, GROWTH_TIMING)), [scale]);
+
+  const columnWidth = width / bars.length;
+  const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
+
+  return (
+    <Animated.View aria-hidden style={[styles.layer, growthStyle]}>
+      <Svg width={width} height={BASELINE_Y}>
+        {bars.map((bar, index) => {
+          const x = (index + 0.5) * columnWidth - barWidth / 2;
+          const shape = { x, width: barWidth, rx: CORNER_RADIUS };
+          const isDimmed = selectedBar !== null && selectedBar !== bar;
+          return (
+            <G key={bar.range.startDate} fillOpacity={isDimmed ? UNSELECTED_OPACITY : 1}>
+              {bar.costs.total === 0 && (
+                <Rect
+                  {...shape}
+                  y={BASELINE_Y - MIN_SEGMENT_HEIGHT}
+                  height={MIN_SEGMENT_HEIGHT}
+                  fill={colors['control-track']}
+                />
+              )}
+              {calculateBarSegments(bar.costs, axis).map(({ group, y, height }) => (
+                <Rect
+                  key={group}
+                  {...shape}
+                  y={y}
+                  height={height}
+                  fill={colors[COST_GROUP_STYLES[group].color]}
+                />
+              ))}
+            </G>
+          );
+        })}
+      </Svg>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,41 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { Button } from '@/src/components/common/Button';
+import { EmptyState } from '@/src/components/common/EmptyState';
+import { ScrollBody } from '@/src/components/common/ScrollBody';
+import { getFuelWording } from '@/src/constants/wording';
+import { calculateAllTimeStats } from '@/src/domain/stats/allTimeStats';
+import { useRootNavigation } from '@/src/navigation/routes';
+import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
+
+import { AllTimeCard } from '../components/AllTimeCard';
+import { PeriodCards } from '../components/PeriodCards';
+
+export function StatsScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const log = useVehicleLog();
+  const allTimeStats = useMemo(() => calculateAllTimeStats(log), [log]);
+  const { entryNoun } = getFuelWording(log.vehicle.fuelUnit);
+
+  return (
+    <ScrollBody bottomPadding={0}>
+      {allTimeStats ? (
+        <>
+          <PeriodCards log={log} />
+          <AllTimeCard stats={allTimeStats} units={log.vehicle} />
+        </>
+      ) : (
+        <EmptyState
+          icon="stats-chart"
+          title="No stats yet"
+          message={`Your costs and economy appear here as you log ${entryNoun}s and services.`}
+        >
+          <Button
+            label={`Add a ${entryNoun}`}
+            onPress={() => navigation.navigate('FuelEntryForm', {})}
+          />
+        </EmptyState>
+      )}
+    </ScrollBody>
+  );
+}
