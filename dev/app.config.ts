@@ -1,11 +1,14 @@
+// Expo compiles this file only; the hook lets it import other TypeScript files.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
+import { RUNTIME_CONFIG } from '../app.config';
+
 const config: ExpoConfig = {
-  name: 'Brimlog',
+  ...RUNTIME_CONFIG,
   slug: 'brimlog-dev',
   platforms: ['ios', 'android', 'web'],
-  userInterfaceStyle: 'automatic',
-  experiments: { reactCompiler: true },
 };
 
 export default config;

@@ -6,6 +6,12 @@ import { logError } from '@/src/lib/logError';
 
 import type { DatePickerProps } from './DeviceAdapters';
 
+function dismissDialog(): void {
+  DateTimePickerAndroid.dismiss('date').catch((error) =>
+    logError('Closing the date picker', error),
+  );
+}
+
 /** Shows the system date dialog while mounted. */
 export function AndroidDatePicker({ date, maxDate, onClose }: DatePickerProps): null {
   const openDialog = useEffectEvent(() => {
@@ -24,7 +30,7 @@ export function AndroidDatePicker({ date, maxDate, onClose }: DatePickerProps): 
 
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss('date');
+    return dismissDialog;
   }, []);
 
   return null;

@@ -4,8 +4,18 @@ import type { SqlConnection } from '@/src/database/SqlConnection';
 import type { LocalDate } from '@/src/domain/localDate';
 import type { Region } from '@/src/domain/region';
 
-/** `photos` is in the private documents directory. `exports` and `staging` are in the cache. */
-export type StorageDirectory = 'photos' | 'exports' | 'staging';
+/** The app writes to the first two. The others hold the output of the Expo module of that name. */
+export const CACHE_DIRECTORIES = [
+  'exports',
+  'staging',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+] as const;
+
+/** `photos` is in the private documents directory. */
+export type StorageDirectory = 'photos' | (typeof CACHE_DIRECTORIES)[number];
 
 export type FileWriter = {
   writeChunk(bytes: Uint8Array): Promise<void>;

@@ -13,7 +13,7 @@ import { expoShareSheet } from './expoShareSheet';
 import { openExpoSqlConnection } from './expoSqlConnection';
 import { IosDatePicker } from './IosDatePicker';
 
-/** Adapters with different values of `storageName` share no database and no files. */
+/** Adapters with different values of `storageName` share no database and no photos. */
 export function createDeviceAdapters(storageName: string): DeviceAdapters {
   return {
     openSqlConnection: () => openExpoSqlConnection(storageName),

@@ -32,7 +32,9 @@ async function openWriter(uri: string): Promise<FileWriter> {
 
 export function createExpoFileStore(storageName: string): FileStore {
   function getDirectory(name: StorageDirectory): Directory {
-    return new Directory(name === 'photos' ? Paths.document : Paths.cache, storageName, name);
+    return name === 'photos'
+      ? new Directory(Paths.document, storageName, name)
+      : new Directory(Paths.cache, name);
   }
 
   return {

@@ -23,6 +23,13 @@ function launchPicker(
   });
 }
 
+/** On Android 7 to 9, the camera also requests storage access and rejects when it is denied. */
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+  );
+}
+
 function getImageFiles(result: ImagePicker.ImagePickerResult): ImageFile[] {
   return (result.assets ?? []).map(({ uri, width, height }) => ({ uri, width, height }));
 }
@@ -32,9 +39,14 @@ export const expoPhotoPicker: PhotoPicker = {
     // expo-image-picker reads a selectionLimit of 0 as unlimited.
     if (maxCount < 1) throw new RangeError(`maxCount must be at least 1: maxCount=${maxCount}`);
     if (!(await requestPermission(source))) return { status: 'denied' };
-    const result = await launchPicker(source, maxCount);
-    if (result.canceled) return { status: 'canceled' };
-    return { status: 'picked', images: getImageFiles(result) };
+    try {
+      const result = await launchPicker(source, maxCount);
+      if (result.canceled) return { status: 'canceled' };
+      return { status: 'picked', images: getImageFiles(result) };
+    } catch (error) {
+      if (isPermissionError(error)) return { status: 'denied' };
+      throw error;
+    }
   },
 
   async getPendingPhotos() {
