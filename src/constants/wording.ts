@@ -26,6 +26,7 @@ const LIQUID_FUEL_WORDING = {
   category: 'Fuel',
   volume: 'Volume',
   tank: 'tank',
+  tankLabel: 'Tank',
   fullHint: 'Filled until the pump clicked off',
   station: 'Station',
 };
@@ -38,6 +39,7 @@ const ELECTRIC_WORDING: FuelWording = {
   category: 'Charging',
   volume: 'Energy',
   tank: 'charge',
+  tankLabel: 'Battery',
   fullHint: 'Charged to your usual limit',
   station: 'Charger',
 };

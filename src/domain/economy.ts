@@ -1,5 +1,6 @@
 import type { FuelEntry } from './entities';
 import type { LocalDate } from './localDate';
+import { compareEntries } from './logRecords';
 
 /** The span from one full fill-up to the next. Distance and volume are in the vehicle's units. */
 export type FuelInterval = {
@@ -12,6 +13,9 @@ export type FuelInterval = {
   economy: number;
   outlier: 'high' | 'low' | null;
 };
+
+/** The fields of a fill-up that its economy depends on. */
+export type EconomyInput = Omit<FuelEntry, 'vehicleId' | 'pricePerUnit' | 'totalCost' | 'note'>;
 
 const MIN_INTERVAL_COUNT_FOR_OUTLIERS = 5;
 const HIGH_OUTLIER_RATIO = 1.7;
@@ -40,9 +44,9 @@ function markOutliers(intervals: FuelInterval[]): void {
  *
  * @param fuelEntries One vehicle's fill-ups in `compareEntries` order.
  */
-export function calculateFuelIntervals(fuelEntries: readonly FuelEntry[]): FuelInterval[] {
+export function calculateFuelIntervals(fuelEntries: readonly EconomyInput[]): FuelInterval[] {
   const intervals: FuelInterval[] = [];
-  let openingEntry: FuelEntry | null = null;
+  let openingEntry: EconomyInput | null = null;
   let volume = 0;
 
   for (const entry of fuelEntries) {
@@ -68,6 +72,16 @@ export function calculateFuelIntervals(fuelEntries: readonly FuelEntry[]): FuelI
 
   markOutliers(intervals);
   return intervals;
+}
+
+/** Returns the interval that `candidate` would close if it were saved, or null. */
+export function previewFuelInterval(
+  fuelEntries: readonly EconomyInput[],
+  candidate: EconomyInput,
+): FuelInterval | null {
+  const entries = [...fuelEntries.filter(({ id }) => id !== candidate.id), candidate];
+  const intervals = calculateFuelIntervals(entries.sort(compareEntries));
+  return intervals.findLast(({ closingEntryId }) => closingEntryId === candidate.id) ?? null;
 }
 
 /** Total distance over total volume, without outliers. Returns null when no interval remains. */

@@ -1,4 +1,5 @@
-import { countDaysBetween, type LocalDate } from './localDate';
+import type { Vehicle } from './entities';
+import { convertToLocalDate, countDaysBetween, type LocalDate } from './localDate';
 import type { LogRecord } from './logRecords';
 
 export type OdometerReading = { id: string; date: LocalDate; odometer: number };
@@ -27,7 +28,13 @@ export function findPreviousReading(
   return readings.findLast(({ id, date }) => id !== candidate.id && date <= candidate.date) ?? null;
 }
 
+/** The reading that the vehicle was added with. It stands in where no entry precedes a new one. */
+export function getStartReading({ id, createdAt, startOdometer }: Vehicle): OdometerReading {
+  return { id, date: convertToLocalDate(new Date(createdAt)), odometer: startOdometer };
+}
+
 function isLargeIncrease(previous: OdometerReading, candidate: OdometerReading): boolean {
+  if (candidate.date < previous.date) return false;
   const distance = candidate.odometer - previous.odometer;
   const dayCount = countDaysBetween(previous.date, candidate.date);
   return distance > LARGE_INCREASE_DISTANCE && distance > dayCount * LARGE_INCREASE_DAILY_DISTANCE;
@@ -37,6 +44,7 @@ function isLargeIncrease(previous: OdometerReading, candidate: OdometerReading):
 export function findOdometerWarning(
   readings: readonly OdometerReading[],
   candidate: OdometerReading,
+  startReading: OdometerReading,
 ): OdometerWarning | null {
   const otherReadings = readings.filter(({ id }) => id !== candidate.id);
 
@@ -50,9 +58,8 @@ export function findOdometerWarning(
   );
   if (laterReading) return { kind: 'higherThanLater', reading: laterReading };
 
-  const previousReading = findPreviousReading(readings, candidate);
-  if (previousReading && isLargeIncrease(previousReading, candidate)) {
-    return { kind: 'largeIncrease', reading: previousReading };
-  }
-  return null;
+  const previousReading = findPreviousReading(readings, candidate) ?? startReading;
+  return isLargeIncrease(previousReading, candidate)
+    ? { kind: 'largeIncrease', reading: previousReading }
+    : null;
 }

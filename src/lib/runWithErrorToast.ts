@@ -1,6 +1,8 @@
 import { logError } from './logError';
 import { showErrorToast } from './toasts';
 
+export const DELETE_FAILURE_MESSAGE = 'Could not delete, try again';
+
 /** Runs `operation`. When it throws, logs the cause and shows `failureMessage`. */
 export async function runWithErrorToast(
   operation: () => Promise<unknown>,

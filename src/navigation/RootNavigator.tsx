@@ -2,10 +2,21 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { FuelEntryFormScreen } from '@/src/features/fuel/screens/FuelEntryFormScreen';
+import { ArchivedVehiclesScreen } from '@/src/features/garage/screens/ArchivedVehiclesScreen';
 import { GarageScreen } from '@/src/features/garage/screens/GarageScreen';
+import { RecordDetailScreen } from '@/src/features/log/screens/RecordDetailScreen';
+import { OdometerEntryFormScreen } from '@/src/features/odometer/screens/OdometerEntryFormScreen';
+import { ReminderFormScreen } from '@/src/features/reminders/screens/ReminderFormScreen';
+import { ServiceEntryFormScreen } from '@/src/features/service/screens/ServiceEntryFormScreen';
+import { SettingsScreen } from '@/src/features/settings/screens/SettingsScreen';
+import { AddVehicleScreen } from '@/src/features/vehicles/screens/AddVehicleScreen';
+import { EditVehicleScreen } from '@/src/features/vehicles/screens/EditVehicleScreen';
+import { VehicleLogBoundary } from '@/src/providers/VehicleLogProvider';
 
 import type { RootStackParams } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
+import { VehicleTabs } from './VehicleTabs';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -14,6 +25,21 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Garage" component={GarageScreen} />
+        <Stack.Screen name="ArchivedVehicles" component={ArchivedVehiclesScreen} />
+        <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+
+        <Stack.Group
+          screenLayout={({ children }) => <VehicleLogBoundary>{children}</VehicleLogBoundary>}
+        >
+          <Stack.Screen name="VehicleHome" component={VehicleTabs} />
+          <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
+          <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+          <Stack.Screen name="FuelEntryForm" component={FuelEntryFormScreen} />
+          <Stack.Screen name="ServiceEntryForm" component={ServiceEntryFormScreen} />
+          <Stack.Screen name="OdometerEntryForm" component={OdometerEntryFormScreen} />
+          <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useHasElapsed } from '@/src/hooks/useHasElapsed';
 import type { QueryState } from '@/src/hooks/useRepositoryQuery';
 import { useThemeColors } from '@/src/hooks/useThemeColors';
 
@@ -12,13 +13,7 @@ const SPINNER_DELAY_MS = 250;
 
 export function LoadingState(): ReactElement {
   const colors = useThemeColors();
-  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
+  const isSpinnerVisible = useHasElapsed(SPINNER_DELAY_MS);
   return (
     <View className="flex-1 items-center justify-center">
       {isSpinnerVisible && (

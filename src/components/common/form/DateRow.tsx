@@ -39,7 +39,9 @@ export function DateRow({ value, onChange, ...rowProps }: Props): ReactElement {
         isOpen={isOpen}
         onPress={togglePicker}
       />
-      {isOpen && <DatePicker date={value} maxDate={today} onClose={closePicker} />}
+      {isOpen && (
+        <DatePicker date={value > today ? today : value} maxDate={today} onClose={closePicker} />
+      )}
     </>
   );
 }

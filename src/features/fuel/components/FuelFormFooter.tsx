@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/src/components/common/Button';
+import { Metric } from '@/src/components/common/Metric';
+import { getFuelWording } from '@/src/constants/wording';
+import type { FuelInterval } from '@/src/domain/economy';
+import { useFormatter } from '@/src/hooks/useFormatter';
+import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
+
+type Props = { interval: FuelInterval | null; onNext(): void; onSave(): void };
+
+export function FuelFormFooter({ interval, onNext, onSave }: Props): ReactElement {
+  const { vehicle } = useVehicleLog();
+  const formatter = useFormatter();
+  return (
+    <>
+      <Metric
+        label={`This ${getFuelWording(vehicle.fuelUnit).tank}`}
+        {...formatter.getEconomyMeasurement(interval?.economy ?? null, vehicle)}
+        className="flex-1"
+      />
+      <Button label="Next" variant="secondary" onPress={onNext} />
+      <Button label="Save" className="min-w-[28%]" onPress={onSave} />
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { DateField } from '@/src/components/common/form/DateField';
+import { FormLayout } from '@/src/components/common/form/FormLayout';
+import { TextField } from '@/src/components/common/form/TextField';
+import { getFuelWording } from '@/src/constants/wording';
+import { previewFuelInterval } from '@/src/domain/economy';
+import { useRecordSaver } from '@/src/features/log/useRecordSaver';
+import { useOdometerHint } from '@/src/features/odometer/useOdometerHint';
+import { useFormatter } from '@/src/hooks/useFormatter';
+import { useGuardedForm } from '@/src/hooks/useGuardedForm';
+import type { RootScreenProps } from '@/src/navigation/routes';
+import { useAdapters } from '@/src/providers/ServicesProvider';
+import { useToday } from '@/src/providers/TodayProvider';
+import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
+import { useSettingsStore } from '@/src/stores/settingsStore';
+
+import { AmountField } from '../components/AmountField';
+import { FuelDetailFields } from '../components/FuelDetailFields';
+import { FuelFormFooter } from '../components/FuelFormFooter';
+import { createFuelFormSchema, type FuelFormOutput, getFuelFormValues } from '../fuelFormSchema';
+import { useFuelFormPreview } from '../useFuelFormPreview';
+import { useKeypadFocus } from '../useKeypadFocus';
+
+export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>): ReactElement {
+  const { region } = useAdapters();
+  const today = useToday();
+  const formatter = useFormatter();
+  const currencySymbol = useSettingsStore((settings) => settings.currencySymbol);
+  const { vehicle, fuelEntries } = useVehicleLog();
+  const wording = getFuelWording(vehicle.fuelUnit);
+  const storedEntry = fuelEntries.find(({ id }) => id === route.params.entryId);
+
+  const { form, submitForm, finishForm } = useGuardedForm(
+    createFuelFormSchema(region, today, storedEntry),
+    getFuelFormValues(storedEntry, today, formatter),
+  );
+  const { identity, saveRecord } = useRecordSaver({
+    storedEntry,
+    destination: storedEntry ? 'back' : 'log',
+    focusOdometer: () => form.setFocus('odometer'),
+    finishForm,
+  });
+  const { control } = form;
+  const preview = useFuelFormPreview(form, identity);
+  const { focusedName, trackFocus, focusNextField } = useKeypadFocus(form);
+  const [date, odometerText] = useWatch({ control, name: ['date', 'odometer'] });
+  const odometerHint = useOdometerHint(identity.id, date, odometerText);
+
+  function saveEntry(fields: FuelFormOutput): Promise<void> {
+    const entry = { ...identity, ...fields };
+    const interval = previewFuelInterval(fuelEntries, entry);
+    const toastSuffix = interval ? formatter.formatEconomy(interval.economy, vehicle) : undefined;
+    return saveRecord({ kind: 'fuel', entry }, { toastSuffix });
+  }
+
+  const amountFields = [
+    { name: 'volume', label: wording.volume, unit: vehicle.fuelUnit },
+    { name: 'pricePerUnit', label: 'Price', unit: `${currencySymbol} / ${vehicle.fuelUnit}` },
+    { name: 'totalCost', label: 'Total', unit: currencySymbol },
+  ] as const;
+
+  return (
+    <FormLayout
+      title={storedEntry ? `Edit ${wording.entryNoun}` : wording.entryTitle}
+      subtitle={vehicle.name}
+      footer={
+        <FuelFormFooter
+          interval={preview.interval}
+          onNext={focusNextField}
+          onSave={() => submitForm(saveEntry)}
+        />
+      }
+    >
+      <DateField control={control} name="date" label="Date" />
+      <TextField
+        control={control}
+        name="odometer"
+        label="Odometer"
+        hint={odometerHint}
+        unit={vehicle.distanceUnit}
+        inputMode="decimal"
+        autoFocus={!storedEntry}
+        onFocusChange={(isFocused) => trackFocus('odometer', isFocused)}
+      />
+      {amountFields.map((fieldProps) => (
+        <AmountField
+          key={fieldProps.name}
+          {...fieldProps}
+          form={form}
+          preview={preview}
+          isFocused={focusedName === fieldProps.name}
+          onFocusChange={(isFocused) => trackFocus(fieldProps.name, isFocused)}
+        />
+      ))}
+      <FuelDetailFields form={form} interval={preview.interval} />
+    </FormLayout>
+  );
+}

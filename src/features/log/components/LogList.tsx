@@ -1,0 +1,64 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+
+import { SectionHeading } from '@/src/components/common/SectionHeading';
+import { FLOATING_PILL_CLEARANCE } from '@/src/constants/layout';
+import { useFormatter } from '@/src/hooks/useFormatter';
+import { formatMonthYear } from '@/src/lib/dateFormatting';
+import { useRootNavigation } from '@/src/navigation/routes';
+import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
+
+import type { LogRow } from '../logRows';
+import { RecordRow } from './RecordRow';
+
+type Props = { rows: LogRow[]; header?: ReactElement; ref: Ref<FlashListRef<LogRow>> };
+
+function getRowKey(row: LogRow): string {
+  return row.kind === 'month' ? row.monthStart : row.entry.id;
+}
+
+export function LogList({ rows, header, ref }: Props): ReactElement {
+  const navigation = useRootNavigation();
+  const formatter = useFormatter();
+  const { vehicle, intervalsByEntryId, photosByOwnerId } = useVehicleLog();
+
+  function openRecord(entryId: string): void {
+    navigation.navigate('RecordDetail', { entryId });
+  }
+
+  function renderRow({ item: row }: { item: LogRow }): ReactElement {
+    if (row.kind === 'month') {
+      return (
+        <SectionHeading
+          title={formatMonthYear(row.monthStart)}
+          detail={formatter.formatMoney(row.totalCost)}
+        />
+      );
+    }
+    return (
+      <RecordRow
+        record={row}
+        units={vehicle}
+        interval={intervalsByEntryId.get(row.entry.id)}
+        photoCount={photosByOwnerId.get(row.entry.id)?.length}
+        onPress={openRecord}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={ref}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={(row) => row.kind}
+      ListHeaderComponent={header}
+      contentContainerStyle={{ paddingBottom: FLOATING_PILL_CLEARANCE }}
+      // With the default, a row added at the top would stay above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

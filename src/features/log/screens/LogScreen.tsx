@@ -1,0 +1,69 @@
+import type { RouteProp } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { ReminderOffers } from '@/src/features/reminders/components/ReminderOffers';
+import type { VehicleTabParams } from '@/src/navigation/routes';
+import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
+
+import { AddRecordPill } from '../components/AddRecordPill';
+import { EmptyLog } from '../components/EmptyLog';
+import { LogList } from '../components/LogList';
+import { type LogCriteria, LogToolbar } from '../components/LogToolbar';
+import { filterRecords } from '../logFilters';
+import { buildLogRows, type LogRow } from '../logRows';
+import { buildSearchIndex, searchRecords } from '../logSearch';
+
+type Props = { route: RouteProp<VehicleTabParams, 'Log'> };
+
+const DEFAULT_CRITERIA: LogCriteria = { filter: 'all', query: null };
+const ENTERING_ANIMATION = FadeIn.duration(160);
+
+function useLogRows({ filter, query }: LogCriteria): LogRow[] {
+  const { records } = useVehicleLog();
+  const isSearching = query !== null;
+  const searchIndex = useMemo(
+    () => (isSearching ? buildSearchIndex(records) : []),
+    [isSearching, records],
+  );
+  return buildLogRows(filterRecords(query ? searchRecords(searchIndex, query) : records, filter));
+}
+
+function LogContent({ savedEntryId }: { savedEntryId?: string }): ReactElement {
+  const { records, serviceEntries } = useVehicleLog();
+  const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
+  const listRef = useRef<FlashListRef<LogRow>>(null);
+  const rows = useLogRows(criteria);
+  const savedService = serviceEntries.find(({ id }) => id === savedEntryId);
+
+  function changeCriteria(nextCriteria: LogCriteria): void {
+    listRef.current?.scrollToTop({ animated: false });
+    setCriteria(nextCriteria);
+  }
+
+  return (
+    <View className="flex-1 bg-surface">
+      {records.length > 0 && <LogToolbar criteria={criteria} onChange={changeCriteria} />}
+      {rows.length === 0 ? (
+        <EmptyLog query={criteria.query} onShowAll={() => setCriteria(DEFAULT_CRITERIA)} />
+      ) : (
+        <Animated.View entering={ENTERING_ANIMATION} style={{ flex: 1 }}>
+          <LogList
+            ref={listRef}
+            rows={rows}
+            header={savedService && <ReminderOffers service={savedService} className="px-4 pb-3" />}
+          />
+        </Animated.View>
+      )}
+      <AddRecordPill />
+    </View>
+  );
+}
+
+export function LogScreen({ route }: Props): ReactElement {
+  const savedEntryId = route.params?.savedEntryId;
+  // The key resets the chip, the search and the scroll position, which could hide the new entry.
+  return <LogContent key={savedEntryId} savedEntryId={savedEntryId} />;
+}

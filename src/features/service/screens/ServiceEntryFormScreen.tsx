@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/src/components/common/Button';
+import { FormLayout } from '@/src/components/common/form/FormLayout';
+import type { Reminder, ServiceEntry } from '@/src/domain/entities';
+import { canResetReminder } from '@/src/domain/reminderReset';
+import { isExpenseOnly } from '@/src/domain/serviceTypes';
+import { useRecordSaver } from '@/src/features/log/useRecordSaver';
+import { useFormatter } from '@/src/hooks/useFormatter';
+import { useGuardedForm } from '@/src/hooks/useGuardedForm';
+import type { RootScreenProps } from '@/src/navigation/routes';
+import { useAdapters } from '@/src/providers/ServicesProvider';
+import { useToday } from '@/src/providers/TodayProvider';
+import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
+
+import { ServiceFields } from '../components/ServiceFields';
+import {
+  createServiceFormSchema,
+  getServiceFormValues,
+  type ServiceFormOutput,
+} from '../serviceFormSchema';
+
+function prefillFromReminder(reminder: Reminder, currentOdometer: number): Partial<ServiceEntry> {
+  const types = [reminder.type];
+  const needsOdometer = reminder.intervalDistance !== null || !isExpenseOnly(types);
+  return { types, title: reminder.title, odometer: needsOdometer ? currentOdometer : null };
+}
+
+export function ServiceEntryFormScreen({
+  route,
+}: RootScreenProps<'ServiceEntryForm'>): ReactElement {
+  const { entryId, completedReminderId } = route.params;
+  const { region } = useAdapters();
+  const today = useToday();
+  const formatter = useFormatter();
+  const { vehicle, serviceEntries, reminders, currentOdometer } = useVehicleLog();
+  const storedEntry = serviceEntries.find(({ id }) => id === entryId);
+  const reminder = reminders.find(({ id }) => id === completedReminderId);
+  const initialEntry = reminder ? prefillFromReminder(reminder, currentOdometer) : storedEntry;
+
+  const { form, submitForm, finishForm } = useGuardedForm(
+    createServiceFormSchema(region, today, storedEntry),
+    getServiceFormValues(initialEntry, today, formatter),
+  );
+  const { identity, saveRecord } = useRecordSaver({
+    storedEntry,
+    destination: initialEntry ? 'back' : 'log',
+    focusOdometer: () => form.setFocus('odometer'),
+    finishForm,
+  });
+
+  function saveEntry(fields: ServiceFormOutput): Promise<void> {
+    const entry = { ...identity, ...fields };
+    const toastSuffix =
+      reminder && (canResetReminder(reminder, entry) ? 'Reminder reset' : 'Reminder unchanged');
+    return saveRecord({ kind: 'service', entry }, { completedReminderId, toastSuffix });
+  }
+
+  return (
+    <FormLayout
+      title={storedEntry ? 'Edit record' : 'Service'}
+      subtitle={vehicle.name}
+      footer={<Button label="Save" className="flex-1" onPress={() => submitForm(saveEntry)} />}
+    >
+      <ServiceFields form={form} entryId={identity.id} />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { QueryView } from '@/src/components/common/QueryView';
+import type { Repository } from '@/src/database/Repository';
+import type { Vehicle } from '@/src/domain/entities';
+import { getDefaultUnits } from '@/src/domain/region';
+import { useRepositoryQuery } from '@/src/hooks/useRepositoryQuery';
+import { useAdapters } from '@/src/providers/ServicesProvider';
+
+import { VehicleForm } from '../components/VehicleForm';
+
+async function readLatestVehicle(repository: Repository): Promise<Vehicle | undefined> {
+  return (await repository.getVehicles()).at(-1);
+}
+
+export function AddVehicleScreen(): ReactElement {
+  const { region } = useAdapters();
+  return (
+    <QueryView query={useRepositoryQuery(readLatestVehicle, null)}>
+      {(latestVehicle) => {
+        const { distanceUnit, fuelUnit } = latestVehicle ?? getDefaultUnits(region);
+        return <VehicleForm vehicleLog={null} initialUnits={{ distanceUnit, fuelUnit }} />;
+      }}
+    </QueryView>
+  );
+}
