@@ -9,6 +9,7 @@ import { getReminderStates, isReminderDue } from '@/src/domain/reminderStatus';
 import { LogScreen } from '@/src/features/log/screens/LogScreen';
 import { RemindersScreen } from '@/src/features/reminders/screens/RemindersScreen';
 import { useReminderContext } from '@/src/features/reminders/useReminderContext';
+import { StatsScreen } from '@/src/features/stats/screens/StatsScreen';
 import { VehicleHomeLayout } from '@/src/features/vehicles/components/VehicleHomeLayout';
 import { useThemeColors } from '@/src/hooks/useThemeColors';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
@@ -52,6 +53,11 @@ export function VehicleTabs(): ReactElement {
           name="Log"
           component={LogScreen}
           options={{ tabBarIcon: createIconRenderer('list-outline') }}
+        />
+        <Tabs.Screen
+          name="Stats"
+          component={StatsScreen}
+          options={{ tabBarIcon: createIconRenderer('stats-chart-outline') }}
         />
         <Tabs.Screen
           name="Reminders"
