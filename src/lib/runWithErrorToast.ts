@@ -1,5 +1,6 @@
 import { logError } from './logError';
 import { showErrorToast } from './toasts';
+import { UserFacingError } from './UserFacingError';
 
 export const DELETE_FAILURE_MESSAGE = 'Could not delete, try again';
 
@@ -12,6 +13,6 @@ export async function runWithErrorToast(
     await operation();
   } catch (error) {
     logError('User action', error);
-    showErrorToast(failureMessage);
+    showErrorToast(failureMessage, error instanceof UserFacingError ? error.message : undefined);
   }
 }

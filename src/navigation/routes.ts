@@ -18,6 +18,9 @@ export type RootStackParams = {
   ArchivedVehicles: undefined;
   AddVehicle: undefined;
   Settings: undefined;
+  Export: { vehicleId: string } | undefined;
+  Backup: undefined;
+  BackupImport: undefined;
 
   // These screens work on the selected vehicle; see `selectVehicle`.
   VehicleHome: NavigatorScreenParams<VehicleTabParams> | undefined;

@@ -87,6 +87,8 @@ export const CSV_HEADERS = {
 
 export type CsvKind = keyof typeof CSV_HEADERS;
 
+export const CSV_KINDS = Object.keys(CSV_HEADERS) as CsvKind[];
+
 /** The file names, without the extension. */
 export const CSV_BASE_NAMES: Record<CsvKind, string> = {
   fuelEntries: 'fill-ups',

@@ -1,11 +1,12 @@
 import { unparse } from 'papaparse';
 
+import { ECONOMY_UNIT_LABELS } from '@/src/constants/wording';
 import { roundDecimal } from '@/src/domain/decimal';
 import { calculateFuelIntervals } from '@/src/domain/economy';
 import type { GarageRecords, Settings, Vehicle, VehicleRecords } from '@/src/domain/entities';
 import { type DateRange, isDateInRange, type LocalDate } from '@/src/domain/localDate';
 import { getDueDate } from '@/src/domain/reminderStatus';
-import { convertEconomy, type EconomyUnit, getEconomyUnit } from '@/src/domain/units';
+import { convertEconomy, getEconomyUnit } from '@/src/domain/units';
 
 import { CSV_HEADERS, type CsvKind } from './csvColumns';
 import { FORMULA_PATTERN } from './csvFormulaEscape';
@@ -22,15 +23,6 @@ type RowSource = VehicleRecords & {
 
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
-
-const ECONOMY_UNIT_NAMES: Record<EconomyUnit, string> = {
-  mpgUs: 'MPG US',
-  mpgUk: 'MPG UK',
-  lPer100Km: 'L/100km',
-  kmPerL: 'km/L',
-  miPerKwh: 'mi/kWh',
-  kwhPer100Km: 'kWh/100km',
-};
 
 function buildFuelRows(source: RowSource): CsvRow<'fuelEntries'>[] {
   const { vehicle, settings, fuelEntries } = source;
@@ -49,7 +41,7 @@ function buildFuelRows(source: RowSource): CsvRow<'fuelEntries'>[] {
     fuelUnit: vehicle.fuelUnit,
     currencySymbol: settings.currencySymbol,
     economy: economyByEntryId.get(entry.id),
-    economyUnit: ECONOMY_UNIT_NAMES[economyUnit],
+    economyUnit: ECONOMY_UNIT_LABELS[economyUnit],
     photoCount: getPhotoIds('fuel', entry.id).length,
     ...entry,
     totalCost: entry.totalCost.toFixed(2),

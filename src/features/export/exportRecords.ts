@@ -7,6 +7,12 @@ export function collectIds(entities: readonly { id: string }[]): Set<string> {
   return new Set(entities.map((entity) => entity.id));
 }
 
+export function indexById<Entity extends { id: string }>(
+  entities: readonly Entity[],
+): Map<string, Entity> {
+  return new Map(entities.map((entity) => [entity.id, entity]));
+}
+
 /** Returns, for each `ownerType`, the ids in `records` that a photo may have as its `ownerId`. */
 export function collectPhotoOwnerIds(
   records: Pick<GarageRecords, 'vehicles' | 'fuelEntries' | 'serviceEntries'>,

@@ -12,14 +12,14 @@ const SEPARATOR_PATTERN = /[\s\0-/:-@[-`{-\x9f]+/g;
 
 export const EXPORT_FAILED_MESSAGE = 'Export failed, try again';
 
-export type ExportFile = {
+export type ExportFile<Result = void> = {
   /** Joined into the file name. A part may be any user text, such as a vehicle name. */
   nameParts: string[];
   extension: keyof typeof MIME_TYPES;
-  writeFile(uri: string): Promise<void>;
+  writeFile(uri: string): Promise<Result>;
 };
 
-function buildFileName({ nameParts, extension }: ExportFile): string {
+function buildFileName({ nameParts, extension }: ExportFile<unknown>): string {
   const baseName = ['Brimlog', ...nameParts].join(' ').replace(SEPARATOR_PATTERN, ' ').trim();
   return `${baseName.replaceAll(' ', '-')}.${extension}`;
 }
@@ -27,17 +27,20 @@ function buildFileName({ nameParts, extension }: ExportFile): string {
 /**
  * Writes `file` to the exports directory and opens the share sheet. A shared file stays until the
  * next launch, because an Android receiver may read it later. An incomplete file is deleted.
+ * Returns the result of `file.writeFile`.
  */
-export async function shareExportFile(
+export async function shareExportFile<Result>(
   { fileStore, shareSheet }: Pick<DeviceAdapters, 'fileStore' | 'shareSheet'>,
-  file: ExportFile,
-): Promise<void> {
+  file: ExportFile<Result>,
+): Promise<Result> {
   const uri = fileStore.getUri('exports', buildFileName(file));
+  let result: Result;
   try {
-    await file.writeFile(uri);
+    result = await file.writeFile(uri);
   } catch (error) {
     await fileStore.deleteFile(uri);
     throw error;
   }
   await shareSheet.shareFile(uri, MIME_TYPES[file.extension]);
+  return result;
 }

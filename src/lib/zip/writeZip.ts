@@ -1,8 +1,8 @@
-import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js';
-
 import type { FileWriter } from '@/src/device/DeviceAdapters';
 
-export type AddZipEntry = (path: string, bytes: Uint8Array) => Promise<void>;
+import { loadZipLibrary } from './loadZipLibrary';
+
+type AddZipEntry = (path: string, bytes: Uint8Array) => Promise<void>;
 
 /**
  * Streams an uncompressed archive to `fileWriter` and closes it, also on failure. `addEntries` must
@@ -12,6 +12,7 @@ export async function writeZipArchive(
   fileWriter: FileWriter,
   addEntries: (addEntry: AddZipEntry) => Promise<void>,
 ): Promise<void> {
+  const { Uint8ArrayReader, ZipWriter } = loadZipLibrary();
   const stream = new WritableStream<Uint8Array>({ write: (chunk) => fileWriter.writeChunk(chunk) });
   const zipWriter = new ZipWriter(stream, { level: 0, useWebWorkers: false });
   try {

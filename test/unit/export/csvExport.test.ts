@@ -48,7 +48,7 @@ test('a fill-up row has the vehicle, the units and every field', () => {
       'Full tank': 'true',
       'Missed previous': 'false',
       Economy: '',
-      'Economy unit': 'MPG US',
+      'Economy unit': 'MPG',
       Note: '',
       Photos: '1',
       ID: entry.id,

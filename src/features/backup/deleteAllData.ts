@@ -1,0 +1,14 @@
+import type { Repository } from '@/src/database/Repository';
+import type { FileStore, StorageDirectory } from '@/src/device/DeviceAdapters';
+
+const STORAGE_DIRECTORIES: StorageDirectory[] = ['photos', 'exports', 'staging'];
+
+/** Commits the delete, then removes the files. After a failure, a retry or the next launch does. */
+export async function deleteAllData(repository: Repository, fileStore: FileStore): Promise<void> {
+  await repository.deleteAllData();
+  for (const directory of STORAGE_DIRECTORIES) {
+    for (const fileName of await fileStore.listFileNames(directory)) {
+      await fileStore.deleteFile(fileStore.getUri(directory, fileName));
+    }
+  }
+}
