@@ -2,6 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { BackupImportScreen } from '@/src/features/backup/screens/BackupImportScreen';
+import { BackupScreen } from '@/src/features/backup/screens/BackupScreen';
+import { ExportScreen } from '@/src/features/export/screens/ExportScreen';
 import { FuelEntryFormScreen } from '@/src/features/fuel/screens/FuelEntryFormScreen';
 import { ArchivedVehiclesScreen } from '@/src/features/garage/screens/ArchivedVehiclesScreen';
 import { GarageScreen } from '@/src/features/garage/screens/GarageScreen';
@@ -28,6 +31,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ArchivedVehicles" component={ArchivedVehiclesScreen} />
         <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="BackupImport" component={BackupImportScreen} />
 
         <Stack.Group
           screenLayout={({ children }) => <VehicleLogBoundary>{children}</VehicleLogBoundary>}

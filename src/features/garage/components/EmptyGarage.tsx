@@ -6,6 +6,7 @@ import { Button } from '@/src/components/common/Button';
 import { GaugeIllustration } from '@/src/components/common/GaugeIllustration';
 import { Icon } from '@/src/components/common/Icon';
 import { ScrollBody } from '@/src/components/common/ScrollBody';
+import { ImportRecordsButton } from '@/src/features/backup/components/ImportRecordsButton';
 import { useRootNavigation } from '@/src/navigation/routes';
 
 export function EmptyGarage(): ReactElement {
@@ -25,6 +26,7 @@ export function EmptyGarage(): ReactElement {
             label="Add your first vehicle"
             onPress={() => navigation.navigate('AddVehicle')}
           />
+          <ImportRecordsButton />
         </View>
         <View className="mt-6 flex-row items-center gap-1.5">
           <Icon name="lock-closed-outline" size={16} color="text-secondary" />

@@ -8,6 +8,7 @@ import { ScrollBody } from '@/src/components/common/ScrollBody';
 import { getFuelIcon } from '@/src/constants/recordIcons';
 import { getFuelWording } from '@/src/constants/wording';
 import type { Vehicle } from '@/src/domain/entities';
+import { BackupPrompt } from '@/src/features/backup/components/BackupPrompt';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { selectVehicle } from '@/src/stores/selectedVehicleStore';
 
@@ -70,6 +71,7 @@ export function GarageList({ activeVehicles, archivedVehicles }: Garage): ReactE
           />
         </Card>
       )}
+      <BackupPrompt />
     </ScrollBody>
   );
 }

@@ -3,14 +3,19 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
+import { MenuRow } from '@/src/components/common/MenuRow';
 import { Notice } from '@/src/components/common/Notice';
 import { ScreenLayout } from '@/src/components/common/ScreenLayout';
 import { ScrollBody } from '@/src/components/common/ScrollBody';
 import { SectionHeading } from '@/src/components/common/SectionHeading';
+import { BackupRow } from '@/src/features/backup/components/BackupRow';
+import { DeleteAllDataRow } from '@/src/features/backup/components/DeleteAllDataRow';
+import { useRootNavigation } from '@/src/navigation/routes';
 
 import { DisplaySettings } from '../components/DisplaySettings';
 
 export function SettingsScreen(): ReactElement {
+  const navigation = useRootNavigation();
   return (
     <ScreenLayout title="Settings">
       <ScrollBody layout="rows">
@@ -18,8 +23,19 @@ export function SettingsScreen(): ReactElement {
         <DisplaySettings />
 
         <SectionHeading title="Export" />
+        <BackupRow />
+        <MenuRow
+          icon="share-outline"
+          label="Export CSV or JSON"
+          onPress={() => navigation.navigate('Export')}
+        />
 
         <SectionHeading title="Import" />
+        <MenuRow
+          icon="refresh-outline"
+          label="Import a backup"
+          onPress={() => navigation.navigate('BackupImport')}
+        />
 
         <SectionHeading title="Privacy" />
         <View className="bg-surface px-4 py-3">
@@ -28,6 +44,7 @@ export function SettingsScreen(): ReactElement {
             message="Nothing leaves this device except what you export. No account, no analytics."
           />
         </View>
+        <DeleteAllDataRow />
 
         <AppText variant="caption" color="text-secondary" className="p-4 text-center">
           Brimlog {Constants.expoConfig?.version}

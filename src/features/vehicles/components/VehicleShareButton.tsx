@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/src/components/common/IconButton';
 import { useDialogs } from '@/src/hooks/useDialogs';
+import { useRootNavigation } from '@/src/navigation/routes';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
 
 export function VehicleShareButton(): ReactElement {
+  const navigation = useRootNavigation();
   const { vehicle } = useVehicleLog();
   const { requestChoice } = useDialogs();
 
@@ -12,7 +14,14 @@ export function VehicleShareButton(): ReactElement {
     const openScreen = await requestChoice<() => void>({
       title: 'Share records',
       message: vehicle.name,
-      choices: [],
+      choices: [
+        {
+          value: () => navigation.navigate('Export', { vehicleId: vehicle.id }),
+          label: 'Export CSV or JSON',
+          description: 'For a spreadsheet or another phone',
+          icon: 'share-outline',
+        },
+      ],
     });
     openScreen?.();
   }
