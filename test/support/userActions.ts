@@ -7,7 +7,8 @@ export async function advanceTime(durationMs = 50) {
 
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited, because it can be waiting for a dialog.
+  await act(async () => void fireEvent.press(control));
   await advanceTime();
 }
 

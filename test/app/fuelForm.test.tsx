@@ -1,0 +1,246 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { createFakeAdapters } from '../fakes/fakeAdapters';
+import { addFuelEntry, getRecordRowLabels, renderVehicleHome } from '../support/appFlows';
+import { createFuelEntry, createVehicle } from '../support/factories';
+import { renderApp } from '../support/renderApp';
+import { setTimeZone } from '../support/timeZone';
+import { advanceTime, fillFields, pressButton } from '../support/userActions';
+
+const OPENING_ENTRY = createFuelEntry({ date: '2026-10-17', note: 'Harbor Road' });
+const VALID_FIELDS = { Odometer: '42300', Volume: '10' };
+
+async function openFuelForm(fuelEntries = [OPENING_ENTRY]) {
+  const app = await renderApp({ fuelEntries });
+  await pressButton('Fill-up for Blue hatch');
+  return app;
+}
+
+async function getLatestFuelEntry(repository) {
+  return (await repository.getGarageRecords()).fuelEntries.at(-1);
+}
+
+describe('while typing', () => {
+  it('shows the previous reading beneath the odometer', async () => {
+    await openFuelForm();
+    expect(screen.getByText('Last reading 42,000 mi')).toBeVisible();
+  });
+
+  it('shows the economy of this tank', async () => {
+    await openFuelForm();
+    await fillFields(VALID_FIELDS);
+    expect(screen.getByText('30.0 MPG')).toBeVisible();
+  });
+
+  it('keeps a typed total when the price changes', async () => {
+    await openFuelForm();
+    await fillFields({ Volume: '10', Total: '40', Price: '3' });
+    expect(screen.getByLabelText('Total')).toHaveDisplayValue('40');
+  });
+
+  it('fills the station from a recent one', async () => {
+    await openFuelForm();
+    await pressButton('Harbor Road');
+    expect(screen.getByLabelText('Station')).toHaveDisplayValue('Harbor Road');
+  });
+});
+
+describe('saving', () => {
+  it('opens the Log and announces the economy', async () => {
+    await openFuelForm();
+    await fillFields(VALID_FIELDS);
+    await pressButton('Save');
+    expect(getRecordRowLabels()).toHaveLength(2);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Fill-up saved · 30.0 MPG',
+    );
+  });
+
+  it.each([
+    [
+      { Volume: '40,5', Price: '1,799' },
+      { volume: 40.5, totalCost: 72.86 },
+    ],
+    [{ Volume: '10', Total: '35.50' }, { pricePerUnit: 3.55 }],
+    [{ Price: '4', Total: '50' }, { volume: 12.5 }],
+    [
+      { Volume: '10', Price: '3', Total: '40' },
+      { pricePerUnit: 4, totalCost: 40 },
+    ],
+    [{ Volume: '10' }, { pricePerUnit: null, totalCost: 0 }],
+  ])('stores %j as %j', async (fields, expectedAmounts) => {
+    const { repository } = await openFuelForm();
+    await fillFields({ Odometer: '42,300', ...fields });
+    await pressButton('Save');
+    expect(await getLatestFuelEntry(repository)).toMatchObject(expectedAmounts);
+  });
+
+  it.each([
+    [{ Odometer: '' }, 'Enter the odometer reading'],
+    [{ Odometer: '-5' }, 'Enter a number, 0 or more'],
+    [{ Odometer: '99999999' }, 'This number is too large'],
+    [{ Volume: '' }, 'Enter this, or both price and total'],
+    [{ Volume: '0' }, 'Must be more than 0'],
+    [{ Price: '3.4.5' }, 'Enter a number, 0 or more'],
+    [{ Volume: '', Price: '0.001', Total: '50' }, 'This number is too large'],
+  ])('refuses %j at the field', async (fields, expectedMessage) => {
+    await openFuelForm();
+    await fillFields({ ...VALID_FIELDS, ...fields });
+    await pressButton('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it('refuses a future date', async () => {
+    const { adapters } = await openFuelForm();
+    adapters.pickDate.mockReturnValue('2026-10-25');
+    await pressButton(/^Date/);
+    await fillFields(VALID_FIELDS);
+    await pressButton('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier date');
+  });
+
+  it('adds one record on a double tap', async () => {
+    const { repository } = await openFuelForm([]);
+    await fillFields(VALID_FIELDS);
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+    await advanceTime();
+    expect((await repository.getGarageRecords()).fuelEntries).toHaveLength(1);
+  });
+
+  it('keeps the form and its input when the write fails', async () => {
+    const { adapters } = await openFuelForm();
+    await fillFields(VALID_FIELDS);
+    adapters.sqlConnection.failNextWrite();
+    await pressButton('Save');
+    expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('42300');
+  });
+
+  it('succeeds on a second attempt after a failed write', async () => {
+    const { adapters } = await openFuelForm();
+    await fillFields(VALID_FIELDS);
+    adapters.sqlConnection.failNextWrite();
+    await pressButton('Save');
+    await pressButton('Save');
+    expect(getRecordRowLabels()).toHaveLength(2);
+  });
+
+  it('keeps 31 December from Chicago when viewed in Tokyo', async () => {
+    const getCurrentTime = () => new Date('2026-12-31T21:30:00-06:00');
+    const { relaunchApp } = await renderVehicleHome({}, createFakeAdapters({ getCurrentTime }));
+    await addFuelEntry(VALID_FIELDS);
+    setTimeZone('Asia/Tokyo');
+    await relaunchApp();
+    await pressButton('Open Blue hatch');
+    expect(screen.getByText('Dec 31 · 42,300 mi')).toBeVisible();
+  });
+});
+
+describe('a doubtful odometer', () => {
+  async function saveOdometer(odometerText) {
+    const app = await openFuelForm();
+    await fillFields({ ...VALID_FIELDS, Odometer: odometerText });
+    await pressButton('Save');
+    return app;
+  }
+
+  it('is reported with the reading that it conflicts with', async () => {
+    await saveOdometer('4230');
+    expect(screen.getByText('Odometer out of order')).toBeVisible();
+    expect(
+      screen.getByText('4,230 mi is lower than the 42,000 mi you logged on Oct 17.'),
+    ).toBeVisible();
+  });
+
+  it('is questioned after a large increase', async () => {
+    await saveOdometer('423000');
+    expect(screen.getByText('Check the odometer')).toBeVisible();
+  });
+
+  it('is not saved after "Fix it"', async () => {
+    const { repository } = await saveOdometer('4230');
+    await pressButton('Fix it');
+    expect(await getLatestFuelEntry(repository)).toEqual(OPENING_ENTRY);
+  });
+
+  it('is saved after "Save anyway"', async () => {
+    const { repository } = await saveOdometer('4230');
+    await pressButton('Save anyway');
+    expect(await getLatestFuelEntry(repository)).toMatchObject({ odometer: 4230 });
+  });
+});
+
+describe('closing', () => {
+  it('needs no confirmation without changes', async () => {
+    await openFuelForm();
+    await pressButton('Close');
+    expect(screen.getByText('Garage')).toBeVisible();
+  });
+
+  it('keeps the input after "Keep editing"', async () => {
+    await openFuelForm();
+    await fillFields(VALID_FIELDS);
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Volume')).toHaveDisplayValue('10');
+  });
+
+  it('leaves after "Discard"', async () => {
+    await openFuelForm();
+    await fillFields(VALID_FIELDS);
+    await pressButton('Close');
+    await pressButton('Discard');
+    expect(screen.getByText('Garage')).toBeVisible();
+  });
+});
+
+describe('editing the volume', () => {
+  it.each([
+    ['recalculates a calculated total', { Price: '3.459' }, 38.05],
+    ['keeps a typed total', { Total: '35.28' }, 35.28],
+  ])('%s', async (_description, costFields, expectedTotal) => {
+    const { repository } = await renderVehicleHome();
+    await addFuelEntry({ Odometer: '42300', Volume: '10.2', ...costFields });
+    await pressButton(/^Fill-up · 10.2 gal/);
+    await pressButton('Edit');
+    await fillFields({ Volume: '11' });
+    await pressButton('Save');
+    expect(await getLatestFuelEntry(repository)).toMatchObject({ totalCost: expectedTotal });
+  });
+});
+
+describe('the missed fill-up hint', () => {
+  const steadyEntries = [0, 1, 2, 3, 4, 5].map((index) =>
+    createFuelEntry({ odometer: 42000 + index * 300 }),
+  );
+
+  it('marks the fill-up as missed with one tap', async () => {
+    await openFuelForm(steadyEntries);
+    await fillFields({ Odometer: '44100', Volume: '10' });
+    await pressButton(/60\.0 MPG is far better than usual/);
+    expect(screen.getByRole('switch', { name: 'Missed previous fill-up' })).toBeChecked();
+  });
+
+  it('does not appear for an ordinary tank', async () => {
+    await openFuelForm(steadyEntries);
+    await fillFields({ Odometer: '43850', Volume: '10' });
+    await advanceTime(1000);
+    expect(screen.queryByText(/Did you miss/)).toBeNull();
+  });
+});
+
+it('says "Charge" and uses mi/kWh for an electric vehicle', async () => {
+  await renderApp({ vehicles: [createVehicle({ fuelUnit: 'kWh' })], fuelEntries: [OPENING_ENTRY] });
+  await pressButton('Charge for Blue hatch');
+  expect(screen.queryByText(/fill-up|tank|pump/i)).toBeNull();
+  await fillFields({ Odometer: '42200', Energy: '50', Price: '0.20' });
+  await pressButton('Save');
+  expect(getRecordRowLabels()).toContain(
+    'Charge · 50.0 kWh, Oct 24 · 42,200 mi, $10.00, 4.0 mi/kWh',
+  );
+});

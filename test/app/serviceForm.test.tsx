@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+
+import { getRecordRowLabels, renderVehicleHome } from '../support/appFlows';
+import { createServiceEntry } from '../support/factories';
+import { fillFields, pressButton, pressControl } from '../support/userActions';
+
+async function openServiceForm(typeLabels, records) {
+  const app = await renderVehicleHome(records);
+  await pressButton('Service');
+  for (const label of typeLabels) await pressControl('checkbox', label);
+  return app;
+}
+
+it('fills the title in from the types', async () => {
+  await openServiceForm(['Oil', 'Tires']);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oil and tires');
+});
+
+it('keeps a typed title when the types change', async () => {
+  await openServiceForm(['Oil']);
+  await fillFields({ Title: '60k service' });
+  await pressControl('checkbox', 'Brakes');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('60k service');
+});
+
+it('stores every field', async () => {
+  const { repository } = await openServiceForm(['Repair']);
+  await fillFields({ Odometer: '42100', Cost: '1,250', Shop: ' Main St ', Notes: 'One\nTwo' });
+  await pressButton('Save');
+  expect((await repository.getGarageRecords()).serviceEntries).toMatchObject([
+    {
+      types: ['repair'],
+      title: 'Repair',
+      odometer: 42100,
+      cost: 1250,
+      shop: 'Main St',
+      notes: 'One\nTwo',
+    },
+  ]);
+});
+
+it('requires a type', async () => {
+  await openServiceForm([]);
+  await pressButton('Save');
+  expect(screen.getByText('Choose at least one type')).toBeVisible();
+});
+
+it('requires the odometer for a service', async () => {
+  await openServiceForm(['Oil', 'Parking']);
+  await pressButton('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter the odometer reading');
+});
+
+it('saves an expense without an odometer', async () => {
+  await openServiceForm(['Insurance']);
+  await fillFields({ Cost: '640' });
+  await pressButton('Save');
+  expect(getRecordRowLabels()).toEqual(['Insurance, Oct 24, $640.00']);
+});
+
+it('edits an imported service that has no odometer', async () => {
+  await renderVehicleHome({ serviceEntries: [createServiceEntry({ odometer: null })] });
+  await pressButton(/^Oil and filter/);
+  await pressButton('Edit');
+  await fillFields({ Cost: '95' });
+  await pressButton('Save');
+  expect(screen.getByText('$95.00')).toBeVisible();
+});
+
+it('fills the shop from a recent one', async () => {
+  await openServiceForm([], { serviceEntries: [createServiceEntry({ shop: 'Quick Lube' })] });
+  await pressButton('Quick Lube');
+  expect(screen.getByLabelText('Shop')).toHaveDisplayValue('Quick Lube');
+});

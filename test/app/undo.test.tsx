@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { getPhotoUri } from '@/src/features/photos/photoFiles';
+import { UNDO_DURATION_MS } from '@/src/lib/toasts';
+
+import { renderVehicleHome } from '../support/appFlows';
+import { createPhoto, createReminder, createServiceEntry } from '../support/factories';
+import { advanceTime, pressButton } from '../support/userActions';
+
+const service = createServiceEntry();
+const photo = createPhoto({ ownerType: 'service', ownerId: service.id });
+const reminder = createReminder({ lastDoneOdometer: 42000, linkedServiceId: service.id });
+const RECORDS = { serviceEntries: [service], photos: [photo], reminders: [reminder] };
+
+async function openDeleteConfirmation() {
+  const app = await renderVehicleHome(RECORDS);
+  const { fileStore } = app.adapters;
+  await fileStore.writeBytes(getPhotoUri(fileStore, photo.id), [1]);
+  await pressButton(/^Oil and filter/);
+  await pressButton('Delete service');
+  return app;
+}
+
+async function deleteService() {
+  const app = await openDeleteConfirmation();
+  await pressButton('Delete');
+  return app;
+}
+
+it('says in the confirmation that a linked reminder stays', async () => {
+  await openDeleteConfirmation();
+  expect(screen.getByText(/The “Oil change” reminder stays as it is/)).toBeVisible();
+});
+
+it('keeps the values of the reminder and clears its link', async () => {
+  const { repository } = await deleteService();
+  expect((await repository.getGarageRecords()).reminders).toEqual([
+    { ...reminder, linkedServiceId: null },
+  ]);
+});
+
+it('deletes the photo file when Undo expires', async () => {
+  const { adapters } = await deleteService();
+  await advanceTime(UNDO_DURATION_MS);
+  expect(await adapters.fileStore.listFileNames('photos')).toEqual([]);
+});
+
+it('restores the record, its photos and its reminder link on Undo', async () => {
+  const { repository } = await deleteService();
+  await pressButton('Undo');
+  expect(await repository.getGarageRecords()).toMatchObject(RECORDS);
+});
+
+it('keeps the photo file after Undo', async () => {
+  const { adapters } = await deleteService();
+  await pressButton('Undo');
+  await advanceTime(UNDO_DURATION_MS);
+  expect(await adapters.fileStore.listFileNames('photos')).toHaveLength(1);
+});
+
+it('restores the record on a second attempt when Undo fails', async () => {
+  const { adapters, repository } = await deleteService();
+  adapters.sqlConnection.failNextWrite();
+  await pressButton('Undo');
+  await pressButton('Try again');
+  expect(await repository.getGarageRecords()).toMatchObject(RECORDS);
+});

@@ -1,0 +1,31 @@
+import { findRecentValues } from '@/src/features/log/findRecentValues';
+import { buildSearchIndex, searchRecords } from '@/src/features/log/logSearch';
+
+import { createServiceEntry } from '../../support/factories';
+
+describe('searchRecords', () => {
+  const entry = createServiceEntry({
+    title: 'New battery',
+    shop: 'Søren’s Straße',
+    notes: '3-year (AGM)',
+  });
+  const index = buildSearchIndex([{ kind: 'service', entry }]);
+
+  it.each(['batt', "soren's", 'STRASSE', '(agm', ' battery  new '])('matches "%s"', (query) => {
+    expect(searchRecords(index, query)).toHaveLength(1);
+  });
+
+  it.each(['battery oil', '.*'])('does not match "%s"', (query) => {
+    expect(searchRecords(index, query)).toEqual([]);
+  });
+});
+
+describe('findRecentValues', () => {
+  it('returns distinct values, newest first', () => {
+    expect(findRecentValues(['North', 'South', null, 'North'], '')).toEqual(['North', 'South']);
+  });
+
+  it('narrows to the typed text', () => {
+    expect(findRecentValues(['North', 'South'], 'so')).toEqual(['South']);
+  });
+});
