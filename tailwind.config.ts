@@ -13,6 +13,9 @@ const config: Config = {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's type declaration is not a module
   presets: [require('nativewind/preset')],
+  // No `dark:` variant is used: the colour variables below follow the system. With the default of
+  // 'media', NativeWind throws when the dev server loads the style sheet in a browser.
+  darkMode: 'class',
   // `font-bold` selects a font family here; a font weight on top of it would be synthesized.
   corePlugins: { fontWeight: false },
   theme: {
