@@ -1,6 +1,11 @@
 import { format } from 'date-fns/format';
 
-import { type DateRange, type LocalDate, parseLocalDate } from '@/src/domain/localDate';
+import {
+  type DateRange,
+  getMonthStart,
+  type LocalDate,
+  parseLocalDate,
+} from '@/src/domain/localDate';
 import { BAR_COUNTS, type StatsPeriod } from '@/src/domain/stats/periods';
 import { formatMonthDay, formatMonthYear, formatShortDate } from '@/src/lib/dateFormatting';
 
@@ -25,10 +30,14 @@ export function formatBarTitle({ startDate }: DateRange, period: StatsPeriod): s
   return period === 'month' ? formatMonthYear(startDate) : startDate.slice(0, 4);
 }
 
-/** "Oct 24", "Oct 3 – Oct 24" or, in another year than that of `today`, "Oct 3 – Oct 24, 2025". */
+/** "Oct 24", "Oct 3–24" or "Sep 28 – Oct 4", with the year unless it is that of `today`. */
 export function formatDayRange({ startDate, endDate }: DateRange, today: LocalDate): string {
   const endText = formatShortDate(endDate, today);
-  return startDate === endDate ? endText : `${formatMonthDay(startDate)} – ${endText}`;
+  if (startDate === endDate) return endText;
+  const startText = formatMonthDay(startDate);
+  if (getMonthStart(startDate) !== getMonthStart(endDate)) return `${startText} – ${endText}`;
+  const endTextWithoutMonth = endText.slice(endText.indexOf(' ') + 1);
+  return `${startText}–${endTextWithoutMonth}`;
 }
 
 /** "Mar 2019 – Oct 2026", or "Oct 2026" for a range within one month. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { BASELINE_Y, calculateAxis, PLOT_HEIGHT } from '@/src/features/stats/charts/axis';
 import { formatCostTick, formatTimeAxisLabels } from '@/src/features/stats/charts/axisLabels';
-import { calculateBarSegments, MIN_SEGMENT_HEIGHT } from '@/src/features/stats/charts/barGeometry';
+import { calculateBarSegments } from '@/src/features/stats/charts/barGeometry';
 import {
   calculateLineAxis,
   calculateVertices,
@@ -63,7 +63,13 @@ describe('a bar', () => {
   test('keeps a tiny cost visible', () => {
     const segments = calculateBarSegments({ fuel: 0, service: 0.01, other: 0 }, COST_AXIS);
 
-    expect(segments).toMatchObject([{ group: 'service', height: MIN_SEGMENT_HEIGHT }]);
+    expect(segments).toMatchObject([{ color: 'chart-service', height: 3 }]);
+  });
+
+  test('is a neutral stub when its total is zero', () => {
+    const segments = calculateBarSegments({ fuel: 0, service: 0, other: 0, total: 0 }, COST_AXIS);
+
+    expect(segments).toMatchObject([{ color: 'control-track', height: 3 }]);
   });
 });
 

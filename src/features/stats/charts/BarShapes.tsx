@@ -12,9 +12,8 @@ import Svg, { G, Rect } from 'react-native-svg';
 import type { CostBar } from '@/src/domain/stats/periodStats';
 import { useThemeColors } from '@/src/hooks/useThemeColors';
 
-import { COST_GROUP_STYLES } from '../costGroupStyles';
 import { type Axis, BASELINE_Y } from './axis';
-import { calculateBarSegments, MIN_SEGMENT_HEIGHT } from './barGeometry';
+import { calculateBarSegments } from './barGeometry';
 
 type Props = { bars: readonly CostBar[]; selectedBar: CostBar | null; axis: Axis; width: number };
 
@@ -46,25 +45,18 @@ export function BarShapes({ bars, selectedBar, axis, width }: Props): ReactEleme
       <Svg width={width} height={BASELINE_Y}>
         {bars.map((bar, index) => {
           const x = (index + 0.5) * columnWidth - barWidth / 2;
-          const shape = { x, width: barWidth, rx: CORNER_RADIUS };
           const isDimmed = selectedBar !== null && selectedBar !== bar;
           return (
             <G key={bar.range.startDate} fillOpacity={isDimmed ? UNSELECTED_OPACITY : 1}>
-              {bar.costs.total === 0 && (
+              {calculateBarSegments(bar.costs, axis).map(({ color, y, height }) => (
                 <Rect
-                  {...shape}
-                  y={BASELINE_Y - MIN_SEGMENT_HEIGHT}
-                  height={MIN_SEGMENT_HEIGHT}
-                  fill={colors['control-track']}
-                />
-              )}
-              {calculateBarSegments(bar.costs, axis).map(({ group, y, height }) => (
-                <Rect
-                  key={group}
-                  {...shape}
+                  key={color}
+                  x={x}
                   y={y}
+                  width={barWidth}
                   height={height}
-                  fill={colors[COST_GROUP_STYLES[group].color]}
+                  rx={Math.min(CORNER_RADIUS, height / 2)}
+                  fill={colors[color]}
                 />
               ))}
             </G>

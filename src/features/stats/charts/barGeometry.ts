@@ -1,14 +1,21 @@
-import { COST_GROUPS, type CostGroup, type Costs } from '@/src/domain/stats/costs';
+import type { ColorName } from '@/src/constants/theme';
+import { COST_GROUPS, type Costs } from '@/src/domain/stats/costs';
 import type { CostBar } from '@/src/domain/stats/periodStats';
 
+import { COST_GROUP_STYLES } from '../costGroupStyles';
 import { type Axis, BASELINE_Y, calculateAxis, convertValueToY } from './axis';
 
-type BarSegment = { group: CostGroup; y: number; height: number };
+type BarSegment = { color: ColorName; y: number; height: number };
 
-/** Also the height of a zero bar. */
-export const MIN_SEGMENT_HEIGHT = 3;
+const MIN_SEGMENT_HEIGHT = 3;
 const SEGMENT_GAP = 1.5;
 const EMPTY_AXIS_MAX = 100;
+
+const ZERO_SEGMENT: BarSegment = {
+  color: 'control-track',
+  y: BASELINE_Y - MIN_SEGMENT_HEIGHT,
+  height: MIN_SEGMENT_HEIGHT,
+};
 
 export function calculateCostAxis(bars: readonly CostBar[]): Axis {
   const maxCost = Math.max(...bars.map((bar) => bar.costs.total));
@@ -17,6 +24,7 @@ export function calculateCostAxis(bars: readonly CostBar[]): Axis {
 
 /** Stacks the groups that have a cost, from the baseline up. A small cost stays visible. */
 export function calculateBarSegments(costs: Costs, axis: Axis): BarSegment[] {
+  if (costs.total === 0) return [ZERO_SEGMENT];
   const segments: BarSegment[] = [];
   let cumulativeCost = 0;
   let bottomY = BASELINE_Y;
@@ -24,7 +32,7 @@ export function calculateBarSegments(costs: Costs, axis: Axis): BarSegment[] {
     if (costs[group] === 0) continue;
     cumulativeCost += costs[group];
     const y = Math.min(convertValueToY(cumulativeCost, axis), bottomY - MIN_SEGMENT_HEIGHT);
-    segments.push({ group, y, height: bottomY - y });
+    segments.push({ color: COST_GROUP_STYLES[group].color, y, height: bottomY - y });
     bottomY = y - SEGMENT_GAP;
   }
   return segments;

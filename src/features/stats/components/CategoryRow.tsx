@@ -31,7 +31,7 @@ export function CategoryRow({ category, totalCost, fuelUnit }: Props): ReactElem
   const percentageText = fraction < 0.01 ? '<1%' : `${Math.round(fraction * 100)}%`;
 
   return (
-    <View accessible testID={`${label} category`} className="flex-row items-center gap-3">
+    <View accessible className="flex-row items-center gap-3">
       <IconTile
         icon={firstType ? SERVICE_TYPE_ICONS[firstType] : getFuelIcon(fuelUnit)}
         tone={tone}

@@ -47,7 +47,7 @@ export function CostCard({
         hasSelection={selectedBar !== null}
         onClearSelection={() => onSelectBar(null)}
       />
-      <View accessible>
+      <View accessible testID="Total cost">
         <AppText variant="caption" color="text-secondary">
           Total cost
         </AppText>

@@ -17,9 +17,9 @@ export function CostLegend({ groups, costs, units }: Props): ReactElement {
   const formatter = useFormatter();
   const { costGroupLabels } = getStatsWording(units);
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2 border-t border-border pt-3">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-2 border-t border-border pt-3">
       {groups.map((group) => (
-        <View key={group} accessible className="min-w-[26%] grow">
+        <View key={group} accessible className="min-w-[30%]">
           <View className="flex-row items-center gap-1.5">
             <View
               className="h-2 w-2 rounded-full"

@@ -13,7 +13,7 @@ type Props = {
 
 export function StatsCard({ title, rangeLabel, children }: Props): ReactElement {
   return (
-    <Card className="gap-3 p-4">
+    <Card testID={title} className="gap-3 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText role="heading" weight="semibold">
           {title}

@@ -1,26 +1,25 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
-import { AppText } from '@/src/components/common/AppText';
 import { Metric } from '@/src/components/common/Metric';
 import type { StatsPeriod } from '@/src/domain/stats/periods';
 import type { Trend, TrendPoint } from '@/src/domain/stats/trends';
 import { useFormatter } from '@/src/hooks/useFormatter';
-import { useThemeColors } from '@/src/hooks/useThemeColors';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useToday } from '@/src/providers/TodayProvider';
 
-import { AVERAGE_DASH_PATTERN, LineChart } from '../charts/LineChart';
+import { LineChart } from '../charts/LineChart';
 import { calculateLineAxis } from '../charts/lineGeometry';
 import { formatDayRange } from '../periodLabels';
 import { describeTrend } from '../spokenSummaries';
 import { formatTrendValue, type TrendDisplay } from '../trendDisplay';
+import { AverageLegend } from './AverageLegend';
 
 type Props = { trend: Trend; period: StatsPeriod; display: TrendDisplay };
 
 /** A line chart beneath the reading of its selected point. A new `trend` selects its last point. */
 export function TrendView({ trend, period, display }: Props): ReactElement {
-  const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const formatter = useFormatter();
   const today = useToday();
   const [selection, setSelection] = useState<{ trend: Trend; index: number } | null>(null);
@@ -41,8 +40,14 @@ export function TrendView({ trend, period, display }: Props): ReactElement {
   const value = formatTrendValue(selectedPoint.value, display);
 
   return (
-    <View className="gap-1">
-      <Metric label={label} value={value} unit={display.unit} />
+    <View className="gap-2">
+      <View className={isLargeText ? 'gap-2' : 'flex-row justify-between gap-2'}>
+        <Metric label={label} value={value} unit={display.unit} className="shrink" />
+        <AverageLegend
+          value={formatTrendValue(trend.average.value, display)}
+          className={isLargeText ? 'items-start' : 'items-end'}
+        />
+      </View>
       <LineChart
         trend={trend}
         axis={axis}
@@ -55,19 +60,6 @@ export function TrendView({ trend, period, display }: Props): ReactElement {
         spokenSummary={describeTrend(trend, period, display)}
         spokenSelection={`${label}: ${value} ${display.unit}`}
       />
-      <View className="mt-2 flex-row items-center gap-2 border-t border-border pt-3">
-        <Svg aria-hidden width={15} height={2}>
-          <Path
-            d="M0 1H15"
-            stroke={colors['text-secondary']}
-            strokeWidth={1.5}
-            strokeDasharray={AVERAGE_DASH_PATTERN}
-          />
-        </Svg>
-        <AppText variant="caption" color="text-secondary" className="flex-1">
-          {`Average ${formatTrendValue(trend.average.value, display)} ${display.unit}`}
-        </AppText>
-      </View>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/src/components/common/Button';
 import { EmptyState } from '@/src/components/common/EmptyState';
@@ -17,25 +18,28 @@ export function StatsScreen(): ReactElement {
   const allTimeStats = useMemo(() => calculateAllTimeStats(log), [log]);
   const { entryNoun } = getFuelWording(log.vehicle.fuelUnit);
 
+  if (allTimeStats) {
+    return (
+      <ScrollBody bottomPadding={0}>
+        <PeriodCards log={log} />
+        <AllTimeCard stats={allTimeStats} units={log.vehicle} />
+      </ScrollBody>
+    );
+  }
   return (
-    <ScrollBody bottomPadding={0}>
-      {allTimeStats ? (
-        <>
-          <PeriodCards log={log} />
-          <AllTimeCard stats={allTimeStats} units={log.vehicle} />
-        </>
-      ) : (
+    <View className="flex-1 bg-surface">
+      <ScrollBody layout="rows" bottomPadding={0}>
         <EmptyState
           icon="stats-chart"
           title="No stats yet"
-          message={`Your costs and economy appear here as you log ${entryNoun}s and services.`}
+          message={`Log a ${entryNoun} or a service to see what your car costs.`}
         >
           <Button
             label={`Add a ${entryNoun}`}
             onPress={() => navigation.navigate('FuelEntryForm', {})}
           />
         </EmptyState>
-      )}
-    </ScrollBody>
+      </ScrollBody>
+    </View>
   );
 }
