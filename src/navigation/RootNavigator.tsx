@@ -12,6 +12,7 @@ import { RecordDetailScreen } from '@/src/features/log/screens/RecordDetailScree
 import { OdometerEntryFormScreen } from '@/src/features/odometer/screens/OdometerEntryFormScreen';
 import { ReminderFormScreen } from '@/src/features/reminders/screens/ReminderFormScreen';
 import { ServiceEntryFormScreen } from '@/src/features/service/screens/ServiceEntryFormScreen';
+import { ServiceHistoryScreen } from '@/src/features/service-history/screens/ServiceHistoryScreen';
 import { SettingsScreen } from '@/src/features/settings/screens/SettingsScreen';
 import { AddVehicleScreen } from '@/src/features/vehicles/screens/AddVehicleScreen';
 import { EditVehicleScreen } from '@/src/features/vehicles/screens/EditVehicleScreen';
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="ServiceHistory" component={ServiceHistoryScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="BackupImport" component={BackupImportScreen} />
 

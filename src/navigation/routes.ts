@@ -19,6 +19,7 @@ export type RootStackParams = {
   AddVehicle: undefined;
   Settings: undefined;
   Export: { vehicleId: string } | undefined;
+  ServiceHistory: { vehicleId: string } | undefined;
   Backup: undefined;
   BackupImport: undefined;
 

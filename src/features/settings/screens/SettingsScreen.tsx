@@ -29,6 +29,11 @@ export function SettingsScreen(): ReactElement {
           label="Export CSV or JSON"
           onPress={() => navigation.navigate('Export')}
         />
+        <MenuRow
+          icon="document-text-outline"
+          label="Service history PDF"
+          onPress={() => navigation.navigate('ServiceHistory')}
+        />
 
         <SectionHeading title="Import" />
         <MenuRow

@@ -16,6 +16,12 @@ export function VehicleShareButton(): ReactElement {
       message: vehicle.name,
       choices: [
         {
+          value: () => navigation.navigate('ServiceHistory', { vehicleId: vehicle.id }),
+          label: 'Service history PDF',
+          description: 'For a buyer or a mechanic',
+          icon: 'document-text-outline',
+        },
+        {
           value: () => navigation.navigate('Export', { vehicleId: vehicle.id }),
           label: 'Export CSV or JSON',
           description: 'For a spreadsheet or another phone',
