@@ -22,8 +22,9 @@ import * as settingsQueries from './queries/settingsQueries';
 import * as vehicleQueries from './queries/vehicleQueries';
 import { QueuedDatabase, type SqlOperation } from './QueuedDatabase';
 import type { SqlConnection } from './SqlConnection';
-import { deleteRowById, selectEntities } from './tableAccess';
+import { selectEntities } from './tableReads';
 import { REMINDERS_TABLE, VEHICLES_TABLE } from './tables';
+import { deleteRowById } from './tableWrites';
 
 /** The part of DeviceAdapters that the Repository uses. */
 export type RepositoryDependencies = {
@@ -212,7 +213,8 @@ export class Repository {
   private async runWrite<Result>(operation: SqlOperation<Result>): Promise<Result> {
     const result = await this.database.runTransaction(operation);
     for (const listener of [...this.listeners]) listener();
-    return result;
+    // Waits for the reads that the listeners queued, so the next screen never shows stale data.
+    return this.runRead(async () => result);
   }
 
   private async loadLatestCreationTime(connection: SqlConnection): Promise<void> {

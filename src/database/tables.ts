@@ -19,6 +19,10 @@ export type Table<Entity> = {
   columns: Record<keyof Entity, ColumnType>;
 };
 
+export function getColumnName(field: string, type: ColumnType): string {
+  return type === 'money' ? `${field}Hundredths` : field;
+}
+
 const ENTRY_ORDER = 'date, odometer, createdAt';
 const ENTRY_COLUMNS = {
   id: 'scalar',

@@ -1,5 +1,5 @@
 import type { QueuedDatabase } from '../QueuedDatabase';
-import { selectValue } from '../tableAccess';
+import { selectValue } from '../tableReads';
 import { VERSION_1_SQL } from './version1';
 
 /** The script at index N migrates version N to N + 1. A released script is never edited. */

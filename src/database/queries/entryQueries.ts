@@ -10,13 +10,14 @@ import type { LogRecord } from '@/src/domain/logRecords';
 import { findNewlyDueReminders, type ReminderState } from '@/src/domain/reminderStatus';
 
 import type { SqlConnection } from '../SqlConnection';
-import { deleteRowById, selectValue, upsertEntities } from '../tableAccess';
+import { selectValue } from '../tableReads';
 import {
   ENTRY_TABLE_NAMES,
   FUEL_ENTRIES_TABLE,
   ODOMETER_ENTRIES_TABLE,
   SERVICE_ENTRIES_TABLE,
 } from '../tables';
+import { deleteRowById, upsertEntities } from '../tableWrites';
 import { replaceOwnerPhotos, selectOwnerPhotos } from './photoQueries';
 import {
   resetReminderFromService,

@@ -1,7 +1,7 @@
 import type { GarageRecords, Settings } from '@/src/domain/entities';
 
 import type { SqlConnection } from '../SqlConnection';
-import { selectEntities, upsertEntities } from '../tableAccess';
+import { selectEntities } from '../tableReads';
 import {
   FUEL_ENTRIES_TABLE,
   ODOMETER_ENTRIES_TABLE,
@@ -10,6 +10,7 @@ import {
   SERVICE_ENTRIES_TABLE,
   VEHICLES_TABLE,
 } from '../tables';
+import { upsertEntities } from '../tableWrites';
 import { upsertSettings } from './settingsQueries';
 
 export type ImportOptions = {

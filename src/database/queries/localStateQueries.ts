@@ -1,5 +1,5 @@
 import type { SqlConnection } from '../SqlConnection';
-import { selectValue } from '../tableAccess';
+import { selectValue } from '../tableReads';
 
 export type LocalStateKey = 'formDraft' | 'backupStatus';
 

@@ -1,31 +1,15 @@
 import { type Photo, type PhotoOwner, photoSchema } from '@/src/domain/entities';
 
 import type { SqlConnection } from '../SqlConnection';
-import { deleteRowById, selectEntities, upsertEntities } from '../tableAccess';
+import { selectEntities } from '../tableReads';
 import { PHOTOS_TABLE } from '../tables';
+import { deleteRowById, upsertEntities } from '../tableWrites';
 
 export function selectOwnerPhotos(connection: SqlConnection, owner: PhotoOwner): Promise<Photo[]> {
   return selectEntities(connection, PHOTOS_TABLE, 'ownerId = ? AND ownerType = ?', [
     owner.ownerId,
     owner.ownerType,
   ]);
-}
-
-/** Returns the photos of the vehicle and of all its entries. */
-export function selectVehiclePhotos(
-  connection: SqlConnection,
-  vehicleId: string,
-): Promise<Photo[]> {
-  return selectEntities(
-    connection,
-    PHOTOS_TABLE,
-    `? = coalesce(
-       ownerVehicleId,
-       (SELECT vehicleId FROM fuelEntries WHERE fuelEntries.id = ownerFuelEntryId),
-       (SELECT vehicleId FROM serviceEntries WHERE serviceEntries.id = ownerServiceEntryId)
-     )`,
-    [vehicleId],
-  );
 }
 
 export async function selectPhotoIds(connection: SqlConnection): Promise<string[]> {

@@ -4,10 +4,12 @@ import { applyServiceEdit, resetReminder } from '@/src/domain/reminderReset';
 import { getReminderStates, type ReminderState } from '@/src/domain/reminderStatus';
 
 import type { SqlConnection } from '../SqlConnection';
-import { selectEntities, selectEntityById, upsertEntities } from '../tableAccess';
+import { selectEntities, selectEntityById, selectJsonValues } from '../tableReads';
 import { REMINDERS_TABLE, SERVICE_ENTRIES_TABLE } from '../tables';
-import { selectSettings } from './settingsQueries';
-import { selectCurrentOdometer, selectVehicleReminders } from './vehicleQueries';
+import { upsertEntities } from '../tableWrites';
+import { CURRENT_ODOMETER_QUERY, VEHICLE_REMINDERS_QUERY } from './vehicleQueries';
+
+type ReminderInputs = { reminders: Reminder[]; currentOdometer: number; dueSoonDistance: number };
 
 export function selectLinkedReminders(
   connection: SqlConnection,
@@ -21,10 +23,16 @@ export async function selectReminderStates(
   vehicleId: string,
   today: LocalDate,
 ): Promise<ReminderState[]> {
-  const reminders = await selectVehicleReminders(connection, vehicleId);
-  const currentOdometer = await selectCurrentOdometer(connection, vehicleId);
-  const { dueSoonDistance } = await selectSettings(connection);
-  return getReminderStates(reminders, { currentOdometer, today, dueSoonDistance });
+  const { reminders, ...distances } = await selectJsonValues<ReminderInputs>(
+    connection,
+    {
+      reminders: VEHICLE_REMINDERS_QUERY,
+      currentOdometer: CURRENT_ODOMETER_QUERY,
+      dueSoonDistance: 'SELECT dueSoonDistance FROM settings',
+    },
+    [vehicleId],
+  );
+  return getReminderStates(reminders, { ...distances, today });
 }
 
 export function upsertReminder(connection: SqlConnection, reminder: Reminder): Promise<void> {

@@ -1,7 +1,7 @@
 import { type Settings, settingsSchema } from '@/src/domain/entities';
 
 import type { SqlConnection } from '../SqlConnection';
-import { selectValue } from '../tableAccess';
+import { selectValue } from '../tableReads';
 
 export async function selectSettings(connection: SqlConnection): Promise<Settings> {
   const [settings] = await connection.selectRows<Settings>(

@@ -1,6 +1,6 @@
 import {
+  type GarageRecords,
   type Photo,
-  type Reminder,
   type Vehicle,
   type VehicleHistory,
   vehicleSchema,
@@ -9,23 +9,18 @@ import {
 import { getMonthStart, type LocalDate } from '@/src/domain/localDate';
 
 import type { SqlConnection } from '../SqlConnection';
-import {
-  deleteRowById,
-  selectEntities,
-  selectEntityById,
-  selectValue,
-  upsertEntities,
-} from '../tableAccess';
+import { buildEntitiesQuery, selectEntities, selectJsonValues, selectValue } from '../tableReads';
 import {
   ENTRY_TABLE_NAMES,
   FUEL_ENTRIES_TABLE,
   ODOMETER_ENTRIES_TABLE,
+  PHOTOS_TABLE,
   REMINDERS_TABLE,
   SERVICE_ENTRIES_TABLE,
-  type Table,
   VEHICLES_TABLE,
 } from '../tables';
-import { replaceOwnerPhotos, selectVehiclePhotos } from './photoQueries';
+import { deleteRowById, upsertEntities } from '../tableWrites';
+import { replaceOwnerPhotos } from './photoQueries';
 
 type VehicleAggregates = Omit<VehicleSummary, 'vehicle' | 'reminders'> & { id: string };
 
@@ -50,28 +45,15 @@ const VEHICLE_AGGREGATES_SQL = `
     (SELECT id FROM photos WHERE ownerVehicleId = vehicles.id ORDER BY createdAt) AS photoId
   FROM vehicles`;
 
-function selectByVehicleId<Entity>(
-  connection: SqlConnection,
-  table: Table<Entity>,
-  vehicleId: string,
-): Promise<Entity[]> {
-  return selectEntities(connection, table, 'vehicleId = ?', [vehicleId]);
-}
-
-export function selectVehicleReminders(
-  connection: SqlConnection,
-  vehicleId: string,
-): Promise<Reminder[]> {
-  return selectByVehicleId(connection, REMINDERS_TABLE, vehicleId);
-}
-
-export function selectCurrentOdometer(
-  connection: SqlConnection,
-  vehicleId: string,
-): Promise<number> {
-  const query = `SELECT ${CURRENT_ODOMETER_SQL} FROM vehicles WHERE id = ?`;
-  return selectValue<number>(connection, query, [vehicleId]);
-}
+// In these queries, parameter 1 is the vehicle id.
+const VEHICLE_CONDITION = 'vehicleId = ?1';
+const VEHICLE_PHOTOS_CONDITION = `?1 = coalesce(
+  ownerVehicleId,
+  (SELECT vehicleId FROM fuelEntries WHERE fuelEntries.id = ownerFuelEntryId),
+  (SELECT vehicleId FROM serviceEntries WHERE serviceEntries.id = ownerServiceEntryId)
+)`;
+export const CURRENT_ODOMETER_QUERY = `SELECT ${CURRENT_ODOMETER_SQL} FROM vehicles WHERE id = ?1`;
+export const VEHICLE_REMINDERS_QUERY = buildEntitiesQuery(REMINDERS_TABLE, VEHICLE_CONDITION);
 
 export async function selectVehicleSummaries(
   connection: SqlConnection,
@@ -100,17 +82,22 @@ export async function selectVehicleHistory(
   connection: SqlConnection,
   vehicleId: string,
 ): Promise<VehicleHistory | null> {
-  const vehicle = await selectEntityById(connection, VEHICLES_TABLE, vehicleId);
-  if (!vehicle) return null;
-  return {
-    vehicle,
-    currentOdometer: await selectCurrentOdometer(connection, vehicleId),
-    fuelEntries: await selectByVehicleId(connection, FUEL_ENTRIES_TABLE, vehicleId),
-    serviceEntries: await selectByVehicleId(connection, SERVICE_ENTRIES_TABLE, vehicleId),
-    odometerEntries: await selectByVehicleId(connection, ODOMETER_ENTRIES_TABLE, vehicleId),
-    reminders: await selectVehicleReminders(connection, vehicleId),
-    photos: await selectVehiclePhotos(connection, vehicleId),
-  };
+  const { vehicles, ...history } = await selectJsonValues<
+    GarageRecords & { currentOdometer: number }
+  >(
+    connection,
+    {
+      vehicles: buildEntitiesQuery(VEHICLES_TABLE, 'id = ?1'),
+      currentOdometer: CURRENT_ODOMETER_QUERY,
+      fuelEntries: buildEntitiesQuery(FUEL_ENTRIES_TABLE, VEHICLE_CONDITION),
+      serviceEntries: buildEntitiesQuery(SERVICE_ENTRIES_TABLE, VEHICLE_CONDITION),
+      odometerEntries: buildEntitiesQuery(ODOMETER_ENTRIES_TABLE, VEHICLE_CONDITION),
+      reminders: VEHICLE_REMINDERS_QUERY,
+      photos: buildEntitiesQuery(PHOTOS_TABLE, VEHICLE_PHOTOS_CONDITION),
+    },
+    [vehicleId],
+  );
+  return vehicles[0] ? { ...history, vehicle: vehicles[0] } : null;
 }
 
 /** Returns the ids of the removed photos. Throws when a vehicle with entries changes its units. */
@@ -137,7 +124,9 @@ export async function deleteVehicle(
   connection: SqlConnection,
   vehicleId: string,
 ): Promise<string[]> {
-  const photos = await selectVehiclePhotos(connection, vehicleId);
+  const photos = await selectEntities(connection, PHOTOS_TABLE, VEHICLE_PHOTOS_CONDITION, [
+    vehicleId,
+  ]);
   await deleteRowById(connection, VEHICLES_TABLE.name, vehicleId);
   return photos.map((photo) => photo.id);
 }
