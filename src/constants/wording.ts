@@ -3,6 +3,8 @@ import type { EconomyUnit, FuelUnit } from '@/src/domain/units';
 /** Shown for a value that cannot be calculated. */
 export const NO_VALUE = '—';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 export const ECONOMY_UNIT_LABELS: Record<EconomyUnit, string> = {
   mpgUs: 'MPG',
   mpgUk: 'MPG UK',

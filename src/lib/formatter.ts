@@ -1,4 +1,4 @@
-import { ECONOMY_UNIT_LABELS, NO_VALUE } from '@/src/constants/wording';
+import { ECONOMY_UNIT_LABELS, NO_BREAK_SPACE, NO_VALUE } from '@/src/constants/wording';
 import { QUANTITY_FRACTION_DIGITS, roundDecimal } from '@/src/domain/decimal';
 import type { Settings } from '@/src/domain/entities';
 import type { Region } from '@/src/domain/region';
@@ -51,7 +51,7 @@ export class Formatter {
   /** "$35.28". A symbol that ends in a letter is followed by a no-break space: "CHF 35.28". */
   formatMoney(amount: number, fractionDigits = 2): string {
     const { currencySymbol } = this.settings;
-    const separator = /[\p{L}.]$/u.test(currencySymbol) ? '\u00a0' : '';
+    const separator = /[\p{L}.]$/u.test(currencySymbol) ? NO_BREAK_SPACE : '';
     return `${currencySymbol}${separator}${this.formatNumber(amount, fractionDigits)}`;
   }
 

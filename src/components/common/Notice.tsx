@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { NO_BREAK_SPACE } from '@/src/constants/wording';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -32,7 +34,7 @@ export function Notice({
         {message}
         {action && (
           <AppText variant="label" weight="semibold" color="primary">
-            {` ${action.label}`}
+            {` ${action.label.replaceAll(' ', NO_BREAK_SPACE)}`}
           </AppText>
         )}
       </AppText>

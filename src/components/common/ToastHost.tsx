@@ -10,10 +10,13 @@ import { THEME_COLORS } from '@/src/constants/theme';
 import { AppText } from './AppText';
 
 function renderToast(toast: ToastConfigParams<unknown>): ReactElement {
+  const hasUndo = toast.type === 'undo';
   const isError = toast.type === 'error';
   return (
     <View
       aria-hidden={!toast.isVisible}
+      // A toast without an action must not block the control beneath it.
+      style={{ pointerEvents: hasUndo && toast.isVisible ? 'auto' : 'none' }}
       className="min-h-12 max-w-[92%] flex-row items-center gap-2.5 rounded-3xl bg-toast pl-4 pr-5"
     >
       {/* The pill is dark in both themes, so its icon takes the dark theme's colours. */}
@@ -33,7 +36,7 @@ function renderToast(toast: ToastConfigParams<unknown>): ReactElement {
           </AppText>
         )}
       </View>
-      {toast.type === 'undo' && (
+      {hasUndo && (
         <Pressable
           role="button"
           aria-label="Undo"

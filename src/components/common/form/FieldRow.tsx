@@ -15,7 +15,7 @@ export type FieldRowProps = {
   trailing?: ReactNode;
 };
 
-type Props = FieldRowProps & { isFocused?: boolean; children: ReactNode };
+type Props = FieldRowProps & { isFocused?: boolean; isMultiline?: boolean; children: ReactNode };
 
 /** The label-left layout of every form row. With large text the label moves above the value. */
 export function FieldRow({
@@ -24,6 +24,7 @@ export function FieldRow({
   error,
   trailing,
   isFocused = false,
+  isMultiline = false,
   children,
 }: Props): ReactElement {
   const isLargeText = useIsLargeText();
@@ -35,7 +36,7 @@ export function FieldRow({
       <AppText
         weight={isFocused ? 'semibold' : 'regular'}
         color={isFocused ? 'primary' : 'text-secondary'}
-        className={isLargeText ? 'w-full' : 'w-[30%]'}
+        className={`${isLargeText ? 'w-full' : 'w-[30%]'} ${isMultiline ? 'self-start pt-2.5' : ''}`}
       >
         {label}
       </AppText>

@@ -38,6 +38,7 @@ export function InputRow({
     inputProps.inputMode === 'decimal' ? 'font-bold text-[18px]' : 'font-semibold text-[16px]';
   const textClass =
     inputProps.value && !inputProps.multiline ? valueClass : 'font-regular text-[16px]';
+  const sizeClass = inputProps.multiline ? 'min-h-16 py-2.5 leading-[22px]' : 'min-h-[26px] py-0';
 
   return (
     // Extends the touch target to the whole row. Screen readers go straight to the input.
@@ -47,6 +48,7 @@ export function InputRow({
         hint={hint}
         error={error}
         isFocused={isFocused}
+        isMultiline={inputProps.multiline}
         trailing={
           <>
             {trailing}
@@ -65,7 +67,8 @@ export function InputRow({
           placeholderTextColor={colors['text-secondary']}
           onFocus={() => handleFocusChange(true)}
           onBlur={() => handleFocusChange(false)}
-          className={`min-h-[26px] px-0 text-text outline-none ${inputProps.multiline ? 'py-2' : 'py-0'} ${textClass}`}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={`px-0 text-text outline-none ${sizeClass} ${textClass}`}
           {...inputProps}
         />
       </FieldRow>

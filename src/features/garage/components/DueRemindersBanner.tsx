@@ -35,10 +35,14 @@ function DueReminderRow({ vehicle, state }: DueReminder): ReactElement {
       onPress={openReminders}
       className="min-h-11 flex-row items-center gap-2 active:opacity-60"
     >
-      <AppText variant="label" weight="semibold" numberOfLines={2} className="flex-1">
-        {state.reminder.title}
-        <AppText variant="label" color="text-secondary">{` · ${vehicle.name}`}</AppText>
-      </AppText>
+      <View className="flex-1 flex-row flex-wrap gap-x-2 py-1.5">
+        <AppText variant="label" weight="semibold" numberOfLines={1} className="max-w-full">
+          {state.reminder.title}
+        </AppText>
+        <AppText variant="label" color="text-secondary" numberOfLines={1} className="max-w-full">
+          {vehicle.name}
+        </AppText>
+      </View>
       <AppText
         variant="label"
         weight="semibold"

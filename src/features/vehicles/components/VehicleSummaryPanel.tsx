@@ -60,12 +60,12 @@ export function VehicleSummaryPanel(): ReactElement {
         end={[1, 0]}
         style={{ borderRadius: 12 }}
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-4 py-3">
+        <View className="flex-row flex-wrap justify-between gap-x-2 px-4 pb-3 pt-3.5">
           <Pressable
             role="button"
             aria-label={`Odometer ${formatter.formatDistance(currentOdometer, vehicle)}, add a reading`}
             onPress={() => navigation.navigate('OdometerEntryForm', {})}
-            className="min-h-11 justify-center active:opacity-60"
+            className="min-h-11 active:opacity-60"
           >
             <PanelMetric
               label="Odometer"

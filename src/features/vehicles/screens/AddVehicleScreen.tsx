@@ -9,8 +9,9 @@ import { useAdapters } from '@/src/providers/ServicesProvider';
 
 import { VehicleForm } from '../components/VehicleForm';
 
+/** An electric vehicle is skipped, because kWh is a poor guess for the next one. */
 async function readLatestVehicle(repository: Repository): Promise<Vehicle | undefined> {
-  return (await repository.getVehicles()).at(-1);
+  return (await repository.getVehicles()).findLast(({ fuelUnit }) => fuelUnit !== 'kWh');
 }
 
 export function AddVehicleScreen(): ReactElement {
