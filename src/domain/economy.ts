@@ -1,3 +1,4 @@
+import { calculateMedian } from './calculateMedian';
 import type { FuelEntry } from './entities';
 import type { LocalDate } from './localDate';
 import { compareEntries } from './logRecords';
@@ -20,14 +21,6 @@ export type EconomyInput = Omit<FuelEntry, 'vehicleId' | 'pricePerUnit' | 'total
 const MIN_INTERVAL_COUNT_FOR_OUTLIERS = 5;
 const HIGH_OUTLIER_RATIO = 1.7;
 const LOW_OUTLIER_RATIO = 1 / 3;
-
-function calculateMedian(values: readonly number[]): number {
-  const sortedValues = new Float64Array(values).sort();
-  const middleIndex = (sortedValues.length - 1) / 2;
-  const lowerValue = sortedValues[Math.floor(middleIndex)] ?? NaN;
-  const upperValue = sortedValues[Math.ceil(middleIndex)] ?? NaN;
-  return (lowerValue + upperValue) / 2;
-}
 
 function markOutliers(intervals: FuelInterval[]): void {
   if (intervals.length < MIN_INTERVAL_COUNT_FOR_OUTLIERS) return;
