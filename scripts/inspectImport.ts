@@ -3,7 +3,6 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { roundQuantity, sumMoney } from '@/src/domain/decimal';
-import { calculateAverageEconomy } from '@/src/domain/economy';
 import type { GarageRecords } from '@/src/domain/entities';
 import { convertToLocalDate } from '@/src/domain/localDate';
 import { DISTANCE_UNITS, FUEL_UNITS } from '@/src/domain/units';
@@ -23,10 +22,7 @@ import {
   type ImportDocument,
   recognizeFiles,
 } from '@/src/features/csv-import/pipeline/recognizeFiles';
-import {
-  calculatePlannedIntervals,
-  summarizePlan,
-} from '@/src/features/csv-import/pipeline/summarizePlan';
+import { summarizePlan } from '@/src/features/csv-import/pipeline/summarizePlan';
 import type { ByteSource } from '@/src/lib/byteSource';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 
@@ -57,6 +53,10 @@ function parseChoice<Choice extends string>(
   throw new UserFacingError(`Invalid ${name}: value=${value}, expected=${choices.join('|')}`);
 }
 
+function compactHeader(header: string): string {
+  return normalizeText(header).replaceAll(' ', '');
+}
+
 /** An empty HEADER means that the file has no such column. Recognised exports ignore the option. */
 function parseColumnAnswers(
   assignments: readonly string[],
@@ -71,7 +71,7 @@ function parseColumnAnswers(
     const profile =
       document.profiles.find((candidate) => candidate.header === header) ??
       document.profiles.find(
-        (candidate) => normalizeText(candidate.header) === normalizeText(header),
+        (candidate) => compactHeader(candidate.header) === compactHeader(header),
       );
     if (header && !profile) {
       const headers = document.profiles.map((candidate) => candidate.header).join('|');
@@ -97,12 +97,8 @@ async function openFile(path: string): Promise<ByteSource> {
 }
 
 function buildReport(document: ImportDocument, plan: ImportPlan): object {
-  const { fuelEntries, serviceEntries, dateRange } = summarizePlan(plan);
-  const [firstVehicle] = plan.vehicles;
-  const intervals = firstVehicle ? calculatePlannedIntervals(firstVehicle) : [];
-  const economyByEntryId = new Map(
-    intervals.map((interval) => [interval.closingEntryId, interval.economy]),
-  );
+  const { fuelEntries, serviceEntries, dateRange, vehicles } = summarizePlan(plan);
+  const [firstVehicle] = vehicles;
   return {
     format: document.format.id,
     fuelEntryCount: fuelEntries.length,
@@ -115,8 +111,8 @@ function buildReport(document: ImportDocument, plan: ImportPlan): object {
     lastDate: dateRange?.endDate ?? null,
     economyValues: (firstVehicle?.records ?? [])
       .filter(({ kind }) => kind === 'fuel')
-      .map(({ entry }) => economyByEntryId.get(entry.id) ?? null),
-    averageEconomy: calculateAverageEconomy(intervals),
+      .map(({ entry }) => firstVehicle?.intervalsByEntryId.get(entry.id)?.economy ?? null),
+    averageEconomy: firstVehicle?.averageEconomy ?? null,
   };
 }
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { BackupImportScreen } from '@/src/features/backup/screens/BackupImportScreen';
 import { BackupScreen } from '@/src/features/backup/screens/BackupScreen';
+import { CsvImportScreen } from '@/src/features/csv-import/screens/CsvImportScreen';
 import { ExportScreen } from '@/src/features/export/screens/ExportScreen';
 import { FuelEntryFormScreen } from '@/src/features/fuel/screens/FuelEntryFormScreen';
 import { ArchivedVehiclesScreen } from '@/src/features/garage/screens/ArchivedVehiclesScreen';
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ServiceHistory" component={ServiceHistoryScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="BackupImport" component={BackupImportScreen} />
+        <Stack.Screen name="CsvImport" component={CsvImportScreen} />
 
         <Stack.Group
           screenLayout={({ children }) => <VehicleLogBoundary>{children}</VehicleLogBoundary>}

@@ -22,6 +22,7 @@ export type RootStackParams = {
   ServiceHistory: { vehicleId: string } | undefined;
   Backup: undefined;
   BackupImport: undefined;
+  CsvImport: undefined;
 
   // These screens work on the selected vehicle; see `selectVehicle`.
   VehicleHome: NavigatorScreenParams<VehicleTabParams> | undefined;

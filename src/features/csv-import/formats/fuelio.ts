@@ -42,10 +42,10 @@ const SERVICE_TYPES_BY_CATEGORY_ID: Record<number, ServiceType> = {
 
 /** Returns a cell of the Vehicle section by its column key. */
 type SettingGetter = (key: string) => string;
-type Tank = { tankNumber: string; fuelUnit: SourceFuelUnit | null };
+type Tank = { tankNumber: number; fuelUnit: SourceFuelUnit | null };
 
-function getTankNumber(log: CsvTable, row: CsvRow): string {
-  return log.getText(row, 'tanknumber') === '2' ? '2' : '1';
+function getTankNumber(log: CsvTable, row: CsvRow): number {
+  return parseInt(log.getText(row, 'tanknumber'), 10) || 1;
 }
 
 /** Returns the first tank that has fill-ups in a unit that Brimlog holds. */
@@ -57,10 +57,10 @@ function selectTank(log: CsvTable, getSetting: SettingGetter): Tank {
 
   const headerUnit = detectFuelUnit(log.getHeader(log.findColumn('fuel')));
   const firstTank = {
-    tankNumber: '1',
+    tankNumber: 1,
     fuelUnit: getTankUnit('tank1type', 'fuelunit') ?? headerUnit,
   };
-  const secondTank = { tankNumber: '2', fuelUnit: getTankUnit('tank2type', 'fuelunittank2') };
+  const secondTank = { tankNumber: 2, fuelUnit: getTankUnit('tank2type', 'fuelunittank2') };
   const importableTank = [firstTank, secondTank].find(
     ({ tankNumber, fuelUnit }) =>
       fuelUnit !== 'kg' && log.rows.some((row) => getTankNumber(log, row) === tankNumber),

@@ -10,6 +10,7 @@ const COLUMN_KEY_PATTERN =
 
 /** An owner's spreadsheet can have LubeLogger's headers too, beside others that must be read. */
 function hasSpreadsheetColumns(table: CsvTable): boolean {
+  if (table.hasColumns('isfilltofull')) return false;
   return table.headers.some(
     (header) => !COLUMN_KEY_PATTERN.test(getColumnKey(header)) && isKnownHeader(header),
   );

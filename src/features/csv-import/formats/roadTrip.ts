@@ -78,9 +78,9 @@ function describeMaintenanceRecords(table: CsvTable, vehicle: VehicleDetails): T
 
 /** Gives translated sections their English keys, by position. */
 function splitRoadTripSections(rows: readonly CsvRow[]): CsvSection[] {
-  const sections = splitSections(rows, /^\D+$/);
-  if (sections.some(({ key }) => key.endsWith('records'))) return sections;
-  return sections.map((section, index) => ({
+  const englishSections = splitSections(rows, /^[A-Z ]+$/);
+  if (englishSections.some(({ key }) => key.endsWith('records'))) return englishSections;
+  return splitSections(rows, /^\D+$/).map((section, index) => ({
     ...section,
     key: SECTION_KEYS[index] ?? section.key,
   }));

@@ -25,23 +25,21 @@ import { hasNonZeroDigit } from '../parsing/numberColumn';
 
 type Columns = ColumnMatching['columns'];
 
-const MAX_COLUMN_COUNT = 200;
 const MIN_KNOWN_HEADER_COUNT = 2;
 const FUEL_CATEGORY_PATTERN =
   /^((re)?fuel(l?ing)?( ?up)?|gas|gasolin[ae]|petrol|diesel|fill ?up|charg(e|ing)|regular|premium|unleaded|super|e\d+|\d+|tanken|benzina?|essence|carburante?|combusti(ble|vel)|abastecimento)$/;
 const HUNDREDTHS_HEADER_PATTERN = /pence|\bcents?\b|¢|\b[pc]pl\b|\b(p|c|ct) ?(\/|per)|\bp$/;
 
-function countKnownHeaders({ cells }: CsvRow): number {
-  const headers = cells.slice(0, MAX_COLUMN_COUNT);
-  return headers.some(isWrittenDate) ? 0 : headers.filter(isKnownHeader).length;
+function countKnownHeaders(cells: string[]): number {
+  return cells.some(isWrittenDate) ? 0 : cells.filter(isKnownHeader).length;
 }
 
-function isDataRow({ cells }: CsvRow): boolean {
+function isDataRow(cells: string[]): boolean {
   return cells.some(isWrittenDate) && cells.filter(hasNonZeroDigit).length >= 2;
 }
 
 /** Returns -1 when the file starts with its data. */
-function findHeaderIndex(rows: readonly CsvRow[]): number {
+function findHeaderIndex(rows: readonly string[][]): number {
   const knownHeaderCounts = rows.map(countKnownHeaders);
   const maxCount = Math.max(...knownHeaderCounts);
   if (maxCount >= MIN_KNOWN_HEADER_COUNT) return knownHeaderCounts.indexOf(maxCount);
@@ -54,12 +52,14 @@ function findHeaderIndex(rows: readonly CsvRow[]): number {
 
 /** Returns the table below the titles of a file that is in no known format. */
 export function findSpreadsheetTable(rows: readonly CsvRow[]): CsvTable {
-  const headerIndex = findHeaderIndex(rows.slice(0, MAX_HEADER_ROW_COUNT));
+  const headerIndex = findHeaderIndex(
+    rows.slice(0, MAX_HEADER_ROW_COUNT).map(({ cells }) => cells),
+  );
   const dataRows = rows.slice(headerIndex + 1);
   const [firstDataRow] = dataRows;
   if (!firstDataRow) throw new UserFacingError('The file has headers but no records.');
   const headers = rows[headerIndex]?.cells ?? firstDataRow.cells.map(() => '');
-  return new CsvTable(headers.slice(0, MAX_COLUMN_COUNT), dataRows);
+  return new CsvTable(headers, dataRows);
 }
 
 /** Returns the units that the headers name. The owner can change them. */

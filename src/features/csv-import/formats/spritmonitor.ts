@@ -23,9 +23,9 @@ const TANKS_BY_FUEL_CODE: Record<number, Tank> = {
   23: 'gas',
   24: 'battery',
 };
-const PARTIAL_TYPE = '2';
+const PARTIAL_TYPE = 2;
 /** "Invalid" and "first fill-up". */
-const INTERVAL_OPENING_TYPES = ['0', '3'];
+const INTERVAL_OPENING_TYPES = [0, 3];
 const DATE_PATTERN = 'dd.MM.yyyy';
 
 function findColumns(table: CsvTable): TableDescription['columns'] {
@@ -64,7 +64,7 @@ function describeFuelings(table: CsvTable): TableDescription {
     describeRow(row): RowDetails {
       if (getTank(row) === 'gas') return describeSkippedRow(SKIP_REASONS.gas);
       if (getTank(row) !== mainTank) return describeSkippedRow(SKIP_REASONS.secondTank);
-      const type = table.getText(row, 'tankart', 'type');
+      const type = parseInt(table.getText(row, 'tankart', 'type'), 10);
       const station = table.getText(row, 'tankstelle', 'company');
       return {
         kind: 'fuel',

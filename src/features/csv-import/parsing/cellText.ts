@@ -25,15 +25,22 @@ export function joinTexts(texts: readonly string[], separator = ' · '): string 
   return [...new Set(texts)].filter(Boolean).join(separator);
 }
 
+/** Ends text over `maxLength` with an ellipsis, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
 const YES_PATTERN =
-  /^(1( 0+)?|y|yes|t|true|x|✓|✔|✅|j|ja|wahr|waar|s|si|sim|verdadero|verdadeiro|vero|o|oui|vrai|tak|ano|da|igen|evet|kylla|да|так|是|はい)$/;
+  /^(1|y|yes|t|true|x|✓|✔|✅|j|ja|wahr|waar|s|si|sim|verdadero|verdadeiro|vero|o|oui|vrai|tak|ano|da|igen|evet|kylla|да|так|是|はい)$/;
 const NO_PATTERN =
-  /^(0( 0+)?|n|no|false|nein|falsch|nee|onwaar|nej|nei|nao|falso|non|faux|nie|ne|nu|nem|hayır|ei|tidak|нет|ні|否|いいえ)$/;
+  /^(0|n|no|false|nein|falsch|nee|onwaar|nej|nei|nao|falso|non|faux|nie|ne|nu|nem|hayır|ei|tidak|нет|ні|否|いいえ)$/;
 const FULL_PATTERN = /^(f$|full|filled|voll|plein|pieno|lleno|cheio)/;
 const PARTIAL_PATTERN = /^(p$|par[tcz]|teil|half|not full)/;
 
 /** Returns null when `text` is not a known word for yes or no. */
 export function parseFlag(text: string): boolean | null {
+  if (/^[01]([.,]0+(e\+0+)?)?$/i.test(text)) return text.startsWith('1');
   const word = normalizeText(text);
   if (YES_PATTERN.test(word)) return true;
   return NO_PATTERN.test(word) ? false : null;

@@ -14,16 +14,19 @@ const MAX_DELIMITER_SCORE_PER_LINE = 6;
 /** Leaves room for headers and sections that hold no records. */
 const MAX_ROW_COUNT = IMPORT_LIMITS.recordCount + 1_000;
 
+/** Spreadsheets can pad each row with thousands of empty cells. */
+const MAX_COLUMN_COUNT = 256;
+
 /** papaparse's own detection needs rows of equal length, which titles and sections break. */
 function detectDelimiter(text: string): string {
   const sample = text.trimStart().slice(0, DELIMITER_SAMPLE_LENGTH);
-  const lines = sample.replace(/"[^"]*"/g, '').split('\n');
+  const lines = sample.replace(/"[^"\n]*"/g, '').split('\n');
   const scores = DELIMITERS.map((delimiter) =>
     lines
       .map((line) => Math.min(line.split(delimiter).length - 1, MAX_DELIMITER_SCORE_PER_LINE))
       .reduce((sum, score) => sum + score, 0),
   );
-  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+  return DELIMITERS[scores.indexOf(Math.max(...scores, 1))] ?? ',';
 }
 
 /**
@@ -69,7 +72,12 @@ export function parseCsvRows(rawText: string): CsvRow[] {
           `Line ${lineNumber} has a quotation mark that is not closed. Correct it and try again.`,
         );
       }
-      if (cells.some((cell) => cell.trim() !== '')) rows.push({ lineNumber, cells });
+      if (cells.splice(MAX_COLUMN_COUNT).some((cell) => cell.trim())) {
+        throw new UserFacingError(
+          `Line ${lineNumber} is over the limit of ${MAX_COLUMN_COUNT} columns.`,
+        );
+      }
+      if (cells.some((cell) => cell.trim())) rows.push({ lineNumber, cells });
       if (rows.length > MAX_ROW_COUNT) throw new UserFacingError(IMPORT_LIMIT_MESSAGES.recordCount);
       lineNumber += lineBreakCount + 1;
     },

@@ -37,7 +37,7 @@ function splitNumber(text: string): NumberParts | null {
 export function detectDecimalMark(values: readonly string[]): DecimalMark | null {
   let requiresDot = false;
   let requiresComma = false;
-  for (const value of values) {
+  for (const value of new Set(values)) {
     const digits = splitNumber(value)?.digits ?? '';
     if (!/[.,]/.test(digits)) continue;
     const acceptsDot = parseNumberWithMark(digits, '.') !== null;
@@ -61,6 +61,7 @@ export function createNumberParser(
   groupingSeparator: string,
 ): NumberParser {
   return (text, isInHundredths) => {
+    if (!isInHundredths && /^\d+$/.test(text)) return Number(text);
     const parts = splitNumber(text);
     if (!parts)
       return text.length <= MAX_NUMBER_LENGTH && PLACEHOLDER_PATTERN.test(text) ? null : NaN;

@@ -5,7 +5,7 @@ import type { LocalDate } from '@/src/domain/localDate';
 import type { LogRecord } from '@/src/domain/logRecords';
 
 import type { NumberField, RowDetails } from '../formats/ImportFormat';
-import { joinTexts } from '../parsing/cellText';
+import { joinTexts, truncateText } from '../parsing/cellText';
 
 export type RowValues = Record<NumberField, number | null> & { date: LocalDate };
 
@@ -14,12 +14,6 @@ export type RowFailure = { reason: string };
 
 /** Stands in until the import is committed, so that the preview can use the entity types. */
 export const PENDING_IDENTITY = { id: 'pending', createdAt: '1970-01-01T00:00:00.000Z' };
-
-/** Ends text over `maxLength` with an ellipsis, without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}
 
 function deriveFuelAmounts(values: RowValues, hasExactValues: boolean): FuelAmounts {
   if (hasExactValues && values.volume !== null && values.totalCost !== null) return values;

@@ -20,9 +20,9 @@ import {
   type VehicleUnits,
 } from '@/src/domain/units';
 
-import { type RowFailure, truncateText } from './buildRecord';
+import type { RowFailure } from './buildRecord';
 import { SKIP_REASONS } from '../formats/ImportFormat';
-import type { SourceFuelUnit } from '../parsing/cellText';
+import { type SourceFuelUnit, truncateText } from '../parsing/cellText';
 
 export type RecordUnits = { distanceUnit: DistanceUnit; fuelUnit: SourceFuelUnit };
 

@@ -1,35 +1,19 @@
 import type { GarageRecords, Vehicle } from '@/src/domain/entities';
-import {
-  buildLogRecords,
-  compareEntries,
-  getRecordCost,
-  type LogRecord,
-} from '@/src/domain/logRecords';
-import { canConvertVolume, type VehicleUnits } from '@/src/domain/units';
+import { buildLogRecords, type LogRecord } from '@/src/domain/logRecords';
+import { canConvertVolume } from '@/src/domain/units';
 
-import {
-  convertRecord,
-  getStoredFuelUnit,
-  hasOverlongNotes,
-  type RecordUnits,
-} from './convertRecord';
-import type { ImportSource, SkippedRow, SourceRecord, SourceVehicle } from './readSource';
+import { getStoredFuelUnit, type RecordUnits } from './convertRecord';
+import { type PlannedRecords, planRecords } from './planRecords';
+import type { ImportSource, SkippedRow, SourceVehicle } from './readSource';
 import { buildNewVehicle, findMatchingVehicle } from './targetVehicle';
 import type { SourceUnits } from '../formats/ImportFormat';
 import { findMostFrequent } from '../parsing/findMostFrequent';
 
-export type PlanAnswers = Partial<RecordUnits> & {
-  /** Maps a source vehicle's key to a stored vehicle's id, or to null for a new vehicle. */
-  targetIds?: ReadonlyMap<string, string | null>;
-};
+export type VehicleTarget = { kind: 'stored'; vehicleId: string } | { kind: 'new'; name: string };
 
-type PlannedRecords = {
-  /** The records to add, oldest first, in the vehicle's units and with provisional ids. */
-  records: LogRecord[];
-  /** Includes the duplicates. */
-  skippedRows: SkippedRow[];
-  duplicateCount: number;
-  truncatedNoteCount: number;
+export type PlanAnswers = Partial<RecordUnits> & {
+  /** By the source vehicle's key. */
+  targets?: ReadonlyMap<string, VehicleTarget>;
 };
 
 export type VehiclePlan = PlannedRecords & {
@@ -51,59 +35,6 @@ export type ImportPlan = {
 
 /** Gives the preview its counts while a unit question is unanswered. */
 const PROVISIONAL_UNITS: RecordUnits = { distanceUnit: 'km', fuelUnit: 'L' };
-const DUPLICATE_REASON = 'This record is already in Brimlog.';
-
-function getDuplicateKey(record: LogRecord): string {
-  const volume = record.kind === 'fuel' ? record.entry.volume : '';
-  return `${record.kind}|${record.entry.date}|${record.entry.odometer}|${volume}|${getRecordCost(record)}`;
-}
-
-/** Returns a function that tells whether a record is stored. Each stored record matches once. */
-function createDuplicateMatcher(
-  storedRecords: readonly LogRecord[],
-): (record: LogRecord) => boolean {
-  if (storedRecords.length === 0) return () => false;
-  const counts = new Map<string, number>();
-  for (const key of storedRecords.map(getDuplicateKey)) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return (record) => {
-    const key = getDuplicateKey(record);
-    const count = counts.get(key) ?? 0;
-    if (count > 0) counts.set(key, count - 1);
-    return count > 0;
-  };
-}
-
-function planRecords(
-  sourceRecords: readonly SourceRecord[],
-  defaultUnits: RecordUnits,
-  targetUnits: VehicleUnits,
-  storedRecords: readonly LogRecord[],
-): PlannedRecords {
-  const plan: PlannedRecords = {
-    records: [],
-    skippedRows: [],
-    duplicateCount: 0,
-    truncatedNoteCount: 0,
-  };
-  const matchDuplicate = createDuplicateMatcher(storedRecords);
-  for (const { fileName, row, record, units } of sourceRecords) {
-    const distanceUnit = units.distanceUnit ?? defaultUnits.distanceUnit;
-    const fuelUnit = units.fuelUnit ?? defaultUnits.fuelUnit;
-    const result = convertRecord(record, { distanceUnit, fuelUnit }, targetUnits);
-    if ('reason' in result) {
-      plan.skippedRows.push({ fileName, row, reason: result.reason });
-    } else if (matchDuplicate(result)) {
-      plan.skippedRows.push({ fileName, row, reason: DUPLICATE_REASON });
-      plan.duplicateCount += 1;
-    } else {
-      result.entry.id = `pending-${plan.records.length}`;
-      plan.records.push(result);
-      if (hasOverlongNotes(record)) plan.truncatedNoteCount += 1;
-    }
-  }
-  plan.records.sort((left, right) => compareEntries(left.entry, right.entry));
-  return plan;
-}
 
 /** Returns the units that most of the vehicle's rows state. */
 function getStatedUnits({ details, records }: SourceVehicle): Partial<SourceUnits> {
@@ -123,7 +54,7 @@ type StoredGarage = { vehicles: Vehicle[]; recordsByVehicleId: Map<string, LogRe
 function planVehicle(
   source: SourceVehicle,
   answeredUnits: Partial<SourceUnits>,
-  targetId: string | null | undefined,
+  target: VehicleTarget | undefined,
   { vehicles, recordsByVehicleId }: StoredGarage,
 ): VehiclePlan {
   const statedUnits = getStatedUnits(source);
@@ -133,9 +64,9 @@ function planVehicle(
       !knownFuelUnit || canConvertVolume(getStoredFuelUnit(knownFuelUnit), fuelUnit),
   );
   const storedVehicle =
-    targetId === undefined
+    target === undefined
       ? findMatchingVehicle(source, compatibleVehicles, recordsByVehicleId)
-      : compatibleVehicles.find(({ id }) => id === targetId);
+      : compatibleVehicles.find(({ id }) => target.kind === 'stored' && id === target.vehicleId);
 
   const defaultUnits = {
     distanceUnit: answeredUnits.distanceUnit ?? PROVISIONAL_UNITS.distanceUnit,
@@ -147,7 +78,9 @@ function planVehicle(
   };
   const storedRecords = (storedVehicle && recordsByVehicleId.get(storedVehicle.id)) ?? [];
   const planned = planRecords(source.records, defaultUnits, targetUnits, storedRecords);
-  const vehicle = storedVehicle ?? buildNewVehicle(source, targetUnits, planned.records);
+  const details =
+    target?.kind === 'new' ? { ...source.details, name: target.name } : source.details;
+  const vehicle = storedVehicle ?? buildNewVehicle(details, targetUnits, planned.records);
   return {
     ...planned,
     source,
@@ -193,7 +126,7 @@ export function planImport(
     planVehicle(
       vehicle,
       { distanceUnit, fuelUnit },
-      answers.targetIds?.get(vehicle.key),
+      answers.targets?.get(vehicle.key),
       storedGarage,
     ),
   );

@@ -3,9 +3,10 @@ import type { LocalDate } from '@/src/domain/localDate';
 import type { RecordKind } from '@/src/domain/logRecords';
 import type { DecimalMark } from '@/src/domain/numberParsing';
 
-import { type RowFailure, type RowValues, truncateText } from './buildRecord';
+import type { RowFailure, RowValues } from './buildRecord';
 import { COLUMN_LABELS } from '../formats/headerRules';
 import type { NumberField, TableDescription } from '../formats/ImportFormat';
+import { truncateText } from '../parsing/cellText';
 import { type CsvRow, getCell } from '../parsing/csvRows';
 import { type DateOrder, parseDate } from '../parsing/dateColumn';
 import { createNumberParser, detectDecimalMark, type NumberParser } from '../parsing/numberColumn';

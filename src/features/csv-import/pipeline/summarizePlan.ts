@@ -1,4 +1,8 @@
-import { calculateFuelIntervals, type FuelInterval } from '@/src/domain/economy';
+import {
+  calculateAverageEconomy,
+  calculateFuelIntervals,
+  type FuelInterval,
+} from '@/src/domain/economy';
 import type { VehicleRecords } from '@/src/domain/entities';
 import type { DateRange } from '@/src/domain/localDate';
 import { compareEntries, type LogRecord } from '@/src/domain/logRecords';
@@ -7,10 +11,19 @@ import type { ImportPlan, VehiclePlan } from './planImport';
 
 type EntryLists = Pick<VehicleRecords, 'fuelEntries' | 'serviceEntries' | 'odometerEntries'>;
 
-/** What a plan adds, over all of its vehicles. */
-export type PlanSummary = EntryLists & { recordCount: number; dateRange: DateRange | null };
+export type VehiclePlanSummary = VehiclePlan & {
+  intervalsByEntryId: Map<string, FuelInterval>;
+  averageEconomy: number | null;
+};
 
-export function splitRecordsByKind(records: readonly LogRecord[]): EntryLists {
+/** What a plan adds, over all of its vehicles. */
+export type PlanSummary = EntryLists & {
+  vehicles: VehiclePlanSummary[];
+  recordCount: number;
+  dateRange: DateRange | null;
+};
+
+function splitRecordsByKind(records: readonly LogRecord[]): EntryLists {
   return {
     fuelEntries: records.filter((record) => record.kind === 'fuel').map(({ entry }) => entry),
     serviceEntries: records.filter((record) => record.kind === 'service').map(({ entry }) => entry),
@@ -20,22 +33,32 @@ export function splitRecordsByKind(records: readonly LogRecord[]): EntryLists {
   };
 }
 
+/** Returns the intervals that the added fill-ups close, as the Log will show them. */
+function calculatePlannedIntervals({ records, storedRecords }: VehiclePlan): FuelInterval[] {
+  const { fuelEntries } = splitRecordsByKind([...storedRecords, ...records]);
+  const storedIds = new Set(storedRecords.map(({ entry }) => entry.id));
+  return calculateFuelIntervals(fuelEntries.sort(compareEntries)).filter(
+    ({ closingEntryId }) => !storedIds.has(closingEntryId),
+  );
+}
+
+function summarizeVehicle(plan: VehiclePlan): VehiclePlanSummary {
+  const intervals = calculatePlannedIntervals(plan);
+  return {
+    ...plan,
+    intervalsByEntryId: new Map(intervals.map((interval) => [interval.closingEntryId, interval])),
+    averageEconomy: calculateAverageEconomy(intervals),
+  };
+}
+
 export function summarizePlan({ vehicles }: ImportPlan): PlanSummary {
   const records = vehicles.flatMap((vehicle) => vehicle.records);
   const dates = records.map(({ entry }) => entry.date).sort();
   const [startDate, endDate] = [dates[0], dates.at(-1)];
   return {
     ...splitRecordsByKind(records),
+    vehicles: vehicles.map(summarizeVehicle),
     recordCount: records.length,
     dateRange: startDate && endDate ? { startDate, endDate } : null,
   };
-}
-
-/** Returns the intervals that the added fill-ups close, as the Log will show them. */
-export function calculatePlannedIntervals({ records, storedRecords }: VehiclePlan): FuelInterval[] {
-  const { fuelEntries } = splitRecordsByKind([...storedRecords, ...records]);
-  const storedIds = new Set(storedRecords.map(({ entry }) => entry.id));
-  return calculateFuelIntervals(fuelEntries.sort(compareEntries)).filter(
-    ({ closingEntryId }) => !storedIds.has(closingEntryId),
-  );
 }

@@ -1,10 +1,11 @@
-import { type GarageRecords, LIMITS, type Vehicle, vehicleSchema } from '@/src/domain/entities';
+import { LIMITS, type Vehicle, vehicleSchema } from '@/src/domain/entities';
 import { getRecordCost, type LogRecord } from '@/src/domain/logRecords';
 import type { VehicleUnits } from '@/src/domain/units';
 
-import { PENDING_IDENTITY, truncateText } from './buildRecord';
+import { PENDING_IDENTITY } from './buildRecord';
 import type { SourceVehicle } from './readSource';
-import { normalizeText } from '../parsing/cellText';
+import type { VehicleDetails } from '../formats/ImportFormat';
+import { normalizeText, truncateText } from '../parsing/cellText';
 
 const DEFAULT_VEHICLE_NAME = 'My car';
 
@@ -26,7 +27,7 @@ function isSameHistory(source: SourceVehicle, storedRecords: readonly LogRecord[
 /** Returns the stored vehicle with the same id, name or history, or null. */
 export function findMatchingVehicle(
   source: SourceVehicle,
-  candidates: GarageRecords['vehicles'],
+  candidates: readonly Vehicle[],
   recordsByVehicleId: ReadonlyMap<string, readonly LogRecord[]>,
 ): Vehicle | null {
   const sourceName = normalizeText(source.details.name ?? '');
@@ -44,12 +45,12 @@ export function findMatchingVehicle(
 }
 
 function fitOptionalText(text: string | null | undefined, maxLength: number): string | null {
-  return text?.trim() ? truncateText(text, maxLength) : null;
+  return text ? truncateText(text, maxLength) : null;
 }
 
 /** `records` are in `units`. */
 export function buildNewVehicle(
-  { details }: SourceVehicle,
+  details: VehicleDetails,
   units: VehicleUnits,
   records: readonly LogRecord[],
 ): Vehicle {
@@ -60,7 +61,9 @@ export function buildNewVehicle(
   const { year, startOdometer } = vehicleSchema.shape;
   return {
     ...PENDING_IDENTITY,
-    name: fitOptionalText(details.name, LIMITS.nameLength) ?? DEFAULT_VEHICLE_NAME,
+    name: details.name?.trim()
+      ? truncateText(details.name, LIMITS.nameLength)
+      : DEFAULT_VEHICLE_NAME,
     make: fitOptionalText(details.make, LIMITS.nameLength),
     model: fitOptionalText(details.model, LIMITS.nameLength),
     year: year.catch(null).parse(details.year),

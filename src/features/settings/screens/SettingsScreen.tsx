@@ -41,6 +41,11 @@ export function SettingsScreen(): ReactElement {
           label="Import a backup"
           onPress={() => navigation.navigate('BackupImport')}
         />
+        <MenuRow
+          icon="download-outline"
+          label="Import from another app"
+          onPress={() => navigation.navigate('CsvImport')}
+        />
 
         <SectionHeading title="Privacy" />
         <View className="bg-surface px-4 py-3">

@@ -1,0 +1,62 @@
+import { previewImport, US_UNITS } from './previewImport';
+import { createFuelEntry, createVehicle, VEHICLE_ID } from '../../support/factories';
+
+const HEADER = 'Date,Odometer,Gallons,Cost';
+const STORED_ROW = '2024-03-05,42000,10,35';
+const STORED_RECORDS = { fuelEntries: [createFuelEntry({ date: '2024-03-05' })] };
+
+describe('duplicates', () => {
+  it('matches each stored record once', async () => {
+    const preview = await previewImport([HEADER, STORED_ROW, STORED_ROW], US_UNITS, STORED_RECORDS);
+    expect(preview).toMatchObject({
+      recordCount: 1,
+      skippedRows: [[2, 'This record is already in Brimlog.']],
+    });
+  });
+
+  it('keeps equal rows of one file', async () => {
+    expect((await previewImport([HEADER, STORED_ROW, STORED_ROW], US_UNITS)).recordCount).toBe(2);
+  });
+});
+
+describe('the target vehicle', () => {
+  it('is the one that already holds the history', async () => {
+    const { vehicle } = await previewImport([HEADER, STORED_ROW], US_UNITS, STORED_RECORDS);
+    expect(vehicle.id).toBe(VEHICLE_ID);
+  });
+
+  it('is new for an unrelated history', async () => {
+    const { vehicles } = await previewImport(
+      [HEADER, '2020-01-15,900,8,20'],
+      US_UNITS,
+      STORED_RECORDS,
+    );
+    expect(vehicles).toMatchObject([{ isNewVehicle: true }]);
+  });
+
+  const METRIC_TEXT =
+    'Vehicle,Date,Odometer (km),Litres,Cost\nBLUE HATCH,2024-04-05,16093.44,37.854118,35';
+
+  it('is the one with the same name, and gets converted records', async () => {
+    const preview = await previewImport(METRIC_TEXT, {}, STORED_RECORDS);
+    expect(preview).toMatchObject({
+      vehicle: { id: VEHICLE_ID },
+      fuelEntries: [{ odometer: 10000, volume: 10, totalCost: 35 }],
+    });
+  });
+
+  it('is never an electric vehicle for liquid fuel', async () => {
+    const { vehicles } = await previewImport(
+      METRIC_TEXT,
+      {},
+      { vehicles: [createVehicle({ fuelUnit: 'kWh' })] },
+    );
+    expect(vehicles).toMatchObject([{ isNewVehicle: true, compatibleVehicles: [] }]);
+  });
+});
+
+it('calculates economy from the stored fill-up before the new one', async () => {
+  const lines = [HEADER, STORED_ROW, '2024-03-15,42300,10,36'];
+  const { vehicles } = await previewImport(lines, US_UNITS, STORED_RECORDS);
+  expect(vehicles[0].averageEconomy).toBe(30);
+});

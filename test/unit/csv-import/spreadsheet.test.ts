@@ -1,0 +1,162 @@
+import { METRIC_UNITS, previewImport, US_UNITS } from './previewImport';
+
+const ROWS = ['2024-03-05,42000,40.5,1.5,60.75', '2024-03-25,42600,38,1.6,60.8'];
+const CLEAN_TEXT = ['Date,Odometer,Litres,Price per litre,Total', ...ROWS].join('\n');
+const EXPECTED_ENTRIES = [
+  { date: '2024-03-05', odometer: 42000, volume: 40.5, pricePerUnit: 1.5, totalCost: 60.75 },
+  { date: '2024-03-25', odometer: 42600, volume: 38, pricePerUnit: 1.6, totalCost: 60.8 },
+];
+
+describe('column matching', () => {
+  it.each([
+    'Date,Mileage,Gallons,Price,Cost',
+    'Fill date,Odo,Gal.,$/gal,Amount',
+    'When,Total miles,Gallons filled,Cost per gallon,Total $',
+    'timestamp,odometer_km,fuel_amount_l,unit_price,total_price',
+    'DATE,ODOMETERREADING,FUELVOLUME,PRICEPERLITER,TOTALCOST',
+    'Date,Reading,Qty,Rate,Amount paid',
+    'Datum,Kilometerstand,Menge,Literpreis,Gesamtpreis',
+    'Date,Kilométrage,Litres,Prix au litre,Prix du plein',
+    'Fecha,Km,Litros,€/L,Importe',
+    'Data,Hodômetro,Litros,Preço por litro,Valor total',
+    'Data,Chilometri,Litri,Prezzo,Importo',
+    'Datum,Km-stand,Liters,Literprijs,Bedrag',
+    'Data,Przebieg,Ilość,Cena za litr,Kwota',
+    'Datum,Mätarställning,Liter,Kr/l,Summa',
+    'Дата,Пробег,Литры,Цена,Сумма',
+    '日付,走行距離,給油量,単価,金額',
+  ])('matches %s', async (header) => {
+    const preview = await previewImport([header, ...ROWS], METRIC_UNITS);
+    expect(preview.questions).toEqual({});
+    expect(preview.fuelEntries).toMatchObject(EXPECTED_ENTRIES);
+  });
+
+  it.each([
+    [
+      'Date,Odometer,Gallons,Price\n2024-03-05,42000,10,3.5',
+      'Is “Price” the total cost or the unit price?',
+    ],
+    ['Date,km,Litres,Cost\n2024-03-05,480,35,60', 'Which column holds the odometer?'],
+    ['Date,Odometer,Tanked,Cost\n2024-03-05,42000,35,60', 'Which column holds the volume?'],
+    [
+      'Date,Odometer,Litres,Cost EUR,Cost USD\n2024-03-05,42000,35,60,66',
+      'Which column holds the total cost?',
+    ],
+  ])('asks about %j', async (text, expectedQuestion) => {
+    expect((await previewImport(text)).questions).toEqual({ columns: expectedQuestion });
+  });
+
+  it('reads a file without headers once its columns are chosen', async () => {
+    const columns = { odometer: 1, volume: 2, totalCost: 4 };
+    const { fuelEntries } = await previewImport(ROWS, { ...METRIC_UNITS, columns });
+    expect(fuelEntries).toMatchObject(EXPECTED_ENTRIES);
+  });
+
+  it('prefers the cost of each row to a running total', async () => {
+    const rows = ['30,30', '20,50', '35,85', '25,110', '40,150'].map(
+      (costs, index) => `2024-03-1${index},4200${index},10,${costs}`,
+    );
+    const { fuelEntries } = await previewImport(['Date,Odometer,Gallons,Cost,Total cost', ...rows]);
+    expect(fuelEntries.map((entry) => entry.totalCost)).toEqual([30, 20, 35, 25, 40]);
+  });
+
+  it('reads a price in pence', async () => {
+    const { fuelEntries } = await previewImport(
+      'Date,Odometer,Litres,PPL\n2024-03-05,42000,40,149.9',
+    );
+    expect(fuelEntries).toMatchObject([{ pricePerUnit: 1.499, totalCost: 59.96 }]);
+  });
+});
+
+describe('the same data saved another way', () => {
+  it.each([
+    ['tabs', CLEAN_TEXT.replaceAll(',', '\t')],
+    ['semicolons and decimal commas', CLEAN_TEXT.replaceAll(',', ';').replaceAll('.', ',')],
+    ['currency signs', CLEAN_TEXT.replace(/,(60\.\d+)/g, ',€ $1')],
+    ['day-first dates', CLEAN_TEXT.replace(/2024-03-(\d\d)/g, '$1/03/2024')],
+    ['month-first dates', CLEAN_TEXT.replace(/2024-03-(\d\d)/g, '3/$1/24')],
+    ['title rows', `\uFEFFFuel log\nExported,2024-04-01\n\n${CLEAN_TEXT}`],
+    ['empty rows', CLEAN_TEXT.replaceAll('\n', '\n,,,,\n \n')],
+    ['mixed line endings', CLEAN_TEXT.replace('\n', '\r').replace('\n', '\r\n')],
+  ])('gives the same entries with %s', async (_, text) => {
+    const preview = await previewImport(text, METRIC_UNITS);
+    expect(preview).toMatchObject({ fuelEntries: EXPECTED_ENTRIES, skippedRows: [] });
+  });
+});
+
+describe('units and date order', () => {
+  it('asks only for the unit that no header names', async () => {
+    expect(Object.keys((await previewImport(CLEAN_TEXT)).questions)).toEqual(['distanceUnit']);
+  });
+
+  it('converts a row whose cell names another unit', async () => {
+    const lines = [
+      'Date,Odometer,Fuel',
+      '2024-03-05,100,10',
+      '2024-03-15,400,37.854 L',
+      '2024-03-25,700,9',
+    ];
+    const { fuelEntries } = await previewImport(lines, US_UNITS);
+    expect(fuelEntries[1].volume).toBeCloseTo(10, 3);
+  });
+
+  const AMBIGUOUS_TEXT = 'Date,Odometer (km),Litres\n03/04/2024,42000,40';
+
+  it('asks whether 03/04 is March or April', async () => {
+    expect((await previewImport(AMBIGUOUS_TEXT)).questions).toEqual({
+      dateOrder: 'Does the date 03/04/2024 start with the day or the month?',
+    });
+  });
+
+  it('applies the answered date order', async () => {
+    const { fuelEntries } = await previewImport(AMBIGUOUS_TEXT, { dateOrder: 'mdy' });
+    expect(fuelEntries).toMatchObject([{ date: '2024-03-04' }]);
+  });
+});
+
+describe('rows', () => {
+  it('tells services from fill-ups in one table', async () => {
+    const preview = await previewImport([
+      'Date,Odometer,Type,Gallons,Cost,Notes',
+      '2024-03-05,42000,Fuel,10,35,',
+      '2024-03-06,42010,Parking brake,,90,Cable',
+    ]);
+    expect(preview).toMatchObject({
+      fuelEntries: [{ totalCost: 35 }],
+      serviceEntries: [{ types: ['brakes'], title: 'Parking brake', cost: 90, notes: 'Cable' }],
+    });
+  });
+
+  it('keeps the whole of a long title in the notes', async () => {
+    const title = 'Replaced the thermostat, '.repeat(4).trim();
+    const { serviceEntries } = await previewImport(`Date,Work done,Cost\n2024-03-05,"${title}",90`);
+    expect(serviceEntries).toMatchObject([{ title: `${title.slice(0, 59)}…`, notes: title }]);
+  });
+
+  it.each([
+    ['Total,,80,120', 'The date “Total” could not be read.'],
+    ['2024-03-09,,40,60', 'The odometer is missing.'],
+    ['2024-03-09,42500,,', 'The volume is missing.'],
+    ['2024-03-09,42500,lots,60', 'The volume “lots” is not a number.'],
+    ['2024-03-09,42500,40,-60', 'The total cost “-60” is negative.'],
+    ['2024-03-09,42500000,40,60', 'The odometer is out of range.'],
+    ['2024-03-09,42,500,40,60', 'The row has more values than there are headers.'],
+  ])('lists %s with its line and reason', async (line, expectedReason) => {
+    const { skippedRows } = await previewImport([
+      'Date,Odometer,Litres,Cost',
+      '2024-03-05,42000,40,60',
+      line,
+    ]);
+    expect(skippedRows).toEqual([[3, expectedReason]]);
+  });
+
+  const GAP_ROWS = ['2024-03-01,1000,40', '2024-03-10,,40', '2024-03-20,2000,40'];
+
+  it.each([
+    ['oldest', GAP_ROWS],
+    ['newest', [...GAP_ROWS].reverse()],
+  ])('flags the fill-up after one that is left out, %s first', async (_, rows) => {
+    const { fuelEntries } = await previewImport(['Date,Odometer,Litres', ...rows]);
+    expect(fuelEntries.map((entry) => entry.missedPrevious)).toEqual([false, true]);
+  });
+});
