@@ -40,7 +40,7 @@ function AppContent({ adapters }: Props): ReactElement {
       <TodayProvider>
         <DialogProvider>
           <VehicleLogProvider>
-            <RootNavigator />
+            <RootNavigator restoredForm={startup.restoredForm} />
           </VehicleLogProvider>
         </DialogProvider>
       </TodayProvider>

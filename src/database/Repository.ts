@@ -1,6 +1,6 @@
 import type {
   GarageRecords,
-  Photo,
+  PhotoAttachment,
   RecordIdentity,
   Reminder,
   Settings,
@@ -117,7 +117,7 @@ export class Repository {
   }
 
   /** Returns the removed photo ids. When `photos` is omitted, the stored photos stay. */
-  saveVehicle(vehicle: Vehicle, photos?: readonly Photo[]): Promise<string[]> {
+  saveVehicle(vehicle: Vehicle, photos?: readonly PhotoAttachment[]): Promise<string[]> {
     return this.runWrite((connection) => vehicleQueries.upsertVehicle(connection, vehicle, photos));
   }
 

@@ -4,8 +4,12 @@ import type { SqlConnection } from '@/src/database/SqlConnection';
 import type { LocalDate } from '@/src/domain/localDate';
 import type { Region } from '@/src/domain/region';
 
-/** The app writes to the first two. The others hold the output of the Expo module of that name. */
-export const CACHE_DIRECTORIES = [
+/**
+ * `photos` is in the private documents directory, and the others are in the cache. A capitalized
+ * one holds the output of the Expo module of that name.
+ */
+export const STORAGE_DIRECTORIES = [
+  'photos',
   'exports',
   'staging',
   'DocumentPicker',
@@ -14,8 +18,7 @@ export const CACHE_DIRECTORIES = [
   'Print',
 ] as const;
 
-/** `photos` is in the private documents directory. */
-export type StorageDirectory = 'photos' | (typeof CACHE_DIRECTORIES)[number];
+export type StorageDirectory = (typeof STORAGE_DIRECTORIES)[number];
 
 export type FileWriter = {
   writeChunk(bytes: Uint8Array): Promise<void>;

@@ -133,6 +133,8 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export type RecordIdentity = { id: string; createdAt: string };
 export type PhotoOwner = Pick<Photo, 'ownerType' | 'ownerId'>;
+/** A photo as a form holds it. Saving the form assigns the owner. */
+export type PhotoAttachment = Omit<Photo, keyof PhotoOwner>;
 
 /** Everything that belongs to vehicles. Entry lists read from the Repository are oldest first. */
 export type VehicleRecords = {

@@ -34,6 +34,7 @@ const DISCARD_QUESTION = {
 export function useGuardedForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: DefaultValues<Values>,
+  hasChangesOutsideFields = false,
 ): GuardedForm<Values, Output> {
   const navigation = useNavigation();
   const { requestConfirmation } = useDialogs();
@@ -43,7 +44,7 @@ export function useGuardedForm<Values extends FieldValues, Output>(
   // A ref, because the navigation after a save starts before the next render.
   const isFinishedRef = useRef(false);
 
-  usePreventRemove(isDirty, async ({ data }) => {
+  usePreventRemove(isDirty || hasChangesOutsideFields, async ({ data }) => {
     if (isFinishedRef.current || (await requestConfirmation(DISCARD_QUESTION))) {
       navigation.dispatch(data.action);
     }

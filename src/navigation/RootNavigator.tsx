@@ -11,6 +11,8 @@ import { ArchivedVehiclesScreen } from '@/src/features/garage/screens/ArchivedVe
 import { GarageScreen } from '@/src/features/garage/screens/GarageScreen';
 import { RecordDetailScreen } from '@/src/features/log/screens/RecordDetailScreen';
 import { OdometerEntryFormScreen } from '@/src/features/odometer/screens/OdometerEntryFormScreen';
+import { getRestoredRoutes, type RestoredForm } from '@/src/features/photos/formDraft';
+import { PhotoGalleryScreen } from '@/src/features/photos/screens/PhotoGalleryScreen';
 import { ReminderFormScreen } from '@/src/features/reminders/screens/ReminderFormScreen';
 import { ServiceEntryFormScreen } from '@/src/features/service/screens/ServiceEntryFormScreen';
 import { ServiceHistoryScreen } from '@/src/features/service-history/screens/ServiceHistoryScreen';
@@ -23,15 +25,27 @@ import type { RootStackParams } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
 import { VehicleTabs } from './VehicleTabs';
 
+type Props = { restoredForm: RestoredForm | null };
+
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ restoredForm }: Props): ReactElement {
   return (
-    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={restoredForm ? { routes: getRestoredRoutes(restoredForm) } : undefined}
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Garage" component={GarageScreen} />
         <Stack.Screen name="ArchivedVehicles" component={ArchivedVehiclesScreen} />
         <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
+        <Stack.Screen
+          name="PhotoGallery"
+          component={PhotoGalleryScreen}
+          // The iOS back swipe would compete with the swipe to the previous photo.
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="ServiceHistory" component={ServiceHistoryScreen} />

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { PhotoAttachment } from '@/src/domain/entities';
 import type { ServiceType } from '@/src/domain/serviceTypes';
 
 export type VehicleTabParams = {
@@ -17,6 +18,7 @@ export type RootStackParams = {
   Garage: undefined;
   ArchivedVehicles: undefined;
   AddVehicle: undefined;
+  PhotoGallery: { photos: readonly PhotoAttachment[]; initialIndex: number };
   Settings: undefined;
   Export: { vehicleId: string } | undefined;
   ServiceHistory: { vehicleId: string } | undefined;

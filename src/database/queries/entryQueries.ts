@@ -2,6 +2,7 @@ import {
   fuelEntrySchema,
   odometerEntrySchema,
   type Photo,
+  type PhotoAttachment,
   type PhotoOwner,
   serviceEntrySchema,
 } from '@/src/domain/entities';
@@ -29,7 +30,7 @@ import {
 
 export type SaveRecordOptions = {
   /** The record's complete photo list. When omitted, the stored photos stay. */
-  photos?: readonly Photo[];
+  photos?: readonly PhotoAttachment[];
   /** A reminder to reset from this service in the same transaction. */
   completedReminderId?: string;
 };

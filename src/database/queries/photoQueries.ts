@@ -1,4 +1,9 @@
-import { type Photo, type PhotoOwner, photoSchema } from '@/src/domain/entities';
+import {
+  type Photo,
+  type PhotoAttachment,
+  type PhotoOwner,
+  photoSchema,
+} from '@/src/domain/entities';
 
 import type { SqlConnection } from '../SqlConnection';
 import { selectEntities } from '../tableReads';
@@ -21,7 +26,7 @@ export async function selectPhotoIds(connection: SqlConnection): Promise<string[
 export async function replaceOwnerPhotos(
   connection: SqlConnection,
   owner: PhotoOwner,
-  photos: readonly Photo[],
+  photos: readonly PhotoAttachment[],
 ): Promise<string[]> {
   const storedPhotos = await selectOwnerPhotos(connection, owner);
   const removedPhotoIds = storedPhotos

@@ -1,6 +1,6 @@
 import {
   type GarageRecords,
-  type Photo,
+  type PhotoAttachment,
   type Vehicle,
   type VehicleHistory,
   vehicleSchema,
@@ -104,7 +104,7 @@ export async function selectVehicleHistory(
 export async function upsertVehicle(
   connection: SqlConnection,
   vehicle: Vehicle,
-  photos?: readonly Photo[],
+  photos?: readonly PhotoAttachment[],
 ): Promise<string[]> {
   const changesLockedUnits = await selectValue<number | null>(
     connection,

@@ -1,7 +1,5 @@
 import type { Repository } from '@/src/database/Repository';
-import type { FileStore, StorageDirectory } from '@/src/device/DeviceAdapters';
-
-const STORAGE_DIRECTORIES: StorageDirectory[] = ['photos', 'exports', 'staging'];
+import { type FileStore, STORAGE_DIRECTORIES } from '@/src/device/DeviceAdapters';
 
 /** Commits the delete, then removes the files. After a failure, a retry or the next launch does. */
 export async function deleteAllData(repository: Repository, fileStore: FileStore): Promise<void> {

@@ -9,19 +9,22 @@ export function getPhotoUri(fileStore: FileStore, photoId: string): string {
   return fileStore.getUri('photos', getPhotoFileName(photoId));
 }
 
-/**
- * Deletes the files of photos whose rows are gone. Never rejects: the delete has already committed,
- * and a file that stays behind is removed as an orphan at the next launch.
- */
-export async function deletePhotoFiles(
+/** Never rejects: a file that stays behind is removed as an orphan at the next launch. */
+export async function deleteUnreferencedFiles(
   fileStore: FileStore,
-  photoIds: readonly string[],
+  uris: readonly string[],
 ): Promise<void> {
-  for (const photoId of photoIds) {
+  for (const uri of uris) {
     try {
-      await fileStore.deleteFile(getPhotoUri(fileStore, photoId));
+      await fileStore.deleteFile(uri);
     } catch (error) {
-      logError(`deleteFile(photoId=${photoId})`, error);
+      logError(`deleteFile(uri=${uri})`, error);
     }
   }
+}
+
+/** Deletes the files of photos that have no row. Never rejects. */
+export function deletePhotoFiles(fileStore: FileStore, photoIds: readonly string[]): Promise<void> {
+  const uris = photoIds.map((photoId) => getPhotoUri(fileStore, photoId));
+  return deleteUnreferencedFiles(fileStore, uris);
 }

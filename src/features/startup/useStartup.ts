@@ -9,6 +9,8 @@ import { ICON_FONTS } from '@/src/components/common/Icon';
 import { FONT_FAMILIES } from '@/src/constants/theme';
 import { Repository } from '@/src/database/Repository';
 import type { DeviceAdapters } from '@/src/device/DeviceAdapters';
+import { type RestoredForm, restoreFormDraft } from '@/src/features/photos/formDraft';
+import { deleteOrphanedFiles } from '@/src/features/photos/orphanedFiles';
 import { logError } from '@/src/lib/logError';
 import { selectVehicle } from '@/src/stores/selectedVehicleStore';
 import { loadSettings } from '@/src/stores/settingsStore';
@@ -16,7 +18,7 @@ import { loadSettings } from '@/src/stores/settingsStore';
 type StartupState =
   | { status: 'loading' }
   | { status: 'error'; error: unknown }
-  | { status: 'ready'; repository: Repository };
+  | { status: 'ready'; repository: Repository; restoredForm: RestoredForm | null };
 
 const FONTS = {
   [FONT_FAMILIES.regular]: Inter_400Regular,
@@ -32,8 +34,12 @@ async function startApp(adapters: DeviceAdapters): Promise<StartupState> {
   try {
     const repository = await Repository.open(adapters);
     await loadSettings(repository);
-    selectVehicle(null);
-    return { status: 'ready', repository };
+    const restoredForm = await restoreFormDraft(repository, adapters.photoPicker);
+    await deleteOrphanedFiles(repository, adapters.fileStore, restoredForm).catch(
+      (error: unknown) => logError('deleteOrphanedFiles', error),
+    );
+    selectVehicle(restoredForm?.vehicleId ?? null);
+    return { status: 'ready', repository, restoredForm };
   } catch (error) {
     logError('Repository.open', error);
     return { status: 'error', error };

@@ -6,10 +6,12 @@ import { FormLayout } from '@/src/components/common/form/FormLayout';
 import { TextField } from '@/src/components/common/form/TextField';
 import { getFuelWording } from '@/src/constants/wording';
 import { previewFuelInterval } from '@/src/domain/economy';
+import type { PhotoAttachment } from '@/src/domain/entities';
 import { useRecordSaver } from '@/src/features/log/useRecordSaver';
 import { useOdometerHint } from '@/src/features/odometer/useOdometerHint';
+import { PhotoSection } from '@/src/features/photos/components/PhotoSection';
+import { usePhotoForm } from '@/src/features/photos/usePhotoForm';
 import { useFormatter } from '@/src/hooks/useFormatter';
-import { useGuardedForm } from '@/src/hooks/useGuardedForm';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useAdapters } from '@/src/providers/ServicesProvider';
 import { useToday } from '@/src/providers/TodayProvider';
@@ -28,13 +30,14 @@ export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>)
   const today = useToday();
   const formatter = useFormatter();
   const currencySymbol = useSettingsStore((settings) => settings.currencySymbol);
-  const { vehicle, fuelEntries } = useVehicleLog();
+  const { vehicle, fuelEntries, photosByOwnerId } = useVehicleLog();
   const wording = getFuelWording(vehicle.fuelUnit);
   const storedEntry = fuelEntries.find(({ id }) => id === route.params.entryId);
 
-  const { form, submitForm, finishForm } = useGuardedForm(
+  const { form, photoSectionProps, submitForm, finishForm } = usePhotoForm(
     createFuelFormSchema(region, today, storedEntry),
     getFuelFormValues(storedEntry, today, formatter),
+    { storedPhotos: storedEntry && photosByOwnerId.get(storedEntry.id) },
   );
   const { identity, saveRecord } = useRecordSaver({
     storedEntry,
@@ -48,11 +51,11 @@ export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>)
   const [date, odometerText] = useWatch({ control, name: ['date', 'odometer'] });
   const odometerHint = useOdometerHint(identity.id, date, odometerText);
 
-  function saveEntry(fields: FuelFormOutput): Promise<void> {
+  function saveEntry(fields: FuelFormOutput, photos: PhotoAttachment[]): Promise<void> {
     const entry = { ...identity, ...fields };
     const interval = previewFuelInterval(fuelEntries, entry);
     const toastSuffix = interval ? formatter.formatEconomy(interval.economy, vehicle) : undefined;
-    return saveRecord({ kind: 'fuel', entry }, { toastSuffix });
+    return saveRecord({ kind: 'fuel', entry }, { photos, toastSuffix });
   }
 
   const amountFields = [
@@ -95,6 +98,7 @@ export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>)
         />
       ))}
       <FuelDetailFields form={form} interval={preview.interval} />
+      <PhotoSection {...photoSectionProps} />
     </FormLayout>
   );
 }

@@ -4,8 +4,8 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/src/components/common/AppText';
 import { Badge } from '@/src/components/common/Badge';
 import { Card } from '@/src/components/common/Card';
-import { IconTile } from '@/src/components/common/IconTile';
 import { Metric } from '@/src/components/common/Metric';
+import { VehicleThumbnail } from '@/src/features/photos/components/VehicleThumbnail';
 import { describeVehicleModel } from '@/src/features/vehicles/describeVehicleModel';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useRootNavigation } from '@/src/navigation/routes';
@@ -37,9 +37,9 @@ export function VehicleCard({ garageVehicle, action }: Props): ReactElement {
         onPress={openVehicle}
         className="flex-row items-center gap-3 pb-3.5 pt-4 active:opacity-60"
       >
-        <IconTile
+        <VehicleThumbnail
+          photoId={garageVehicle.photoId}
           icon={vehicle.fuelUnit === 'kWh' ? { material: 'car-electric' } : 'car-sport'}
-          size="large"
         />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">

@@ -7,6 +7,7 @@ import { ScreenLayout } from '@/src/components/common/ScreenLayout';
 import { ScrollBody } from '@/src/components/common/ScrollBody';
 import type { LogRecord } from '@/src/domain/logRecords';
 import { EconomyCard } from '@/src/features/fuel/components/EconomyCard';
+import { PhotoCard } from '@/src/features/photos/components/PhotoCard';
 import { ReminderOffers } from '@/src/features/reminders/components/ReminderOffers';
 import { useRetainedValue } from '@/src/hooks/useRetainedValue';
 import { type RootScreenProps, useRootNavigation } from '@/src/navigation/routes';
@@ -24,7 +25,7 @@ const FORM_ROUTES = {
 
 function RecordDetail({ record }: { record: LogRecord }): ReactElement {
   const navigation = useRootNavigation();
-  const { vehicle } = useVehicleLog();
+  const { vehicle, photosByOwnerId } = useVehicleLog();
   const deleteRecord = useRecordDeletion(record);
   const { kindLabel } = getRecordAppearance(record, vehicle);
   const { kind, entry } = record;
@@ -49,6 +50,7 @@ function RecordDetail({ record }: { record: LogRecord }): ReactElement {
             <AppText selectable>{entry.notes}</AppText>
           </Card>
         )}
+        <PhotoCard photos={photosByOwnerId.get(entry.id) ?? []} />
         {kind === 'service' && <ReminderOffers service={entry} />}
         <Button
           label={`Delete ${kindLabel.toLowerCase()}`}

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/common/Button';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
-import type { Reminder, ServiceEntry } from '@/src/domain/entities';
+import type { PhotoAttachment, Reminder, ServiceEntry } from '@/src/domain/entities';
 import { canResetReminder } from '@/src/domain/reminderReset';
 import { isExpenseOnly } from '@/src/domain/serviceTypes';
 import { useRecordSaver } from '@/src/features/log/useRecordSaver';
+import { PhotoSection } from '@/src/features/photos/components/PhotoSection';
+import { usePhotoForm } from '@/src/features/photos/usePhotoForm';
 import { useFormatter } from '@/src/hooks/useFormatter';
-import { useGuardedForm } from '@/src/hooks/useGuardedForm';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useAdapters } from '@/src/providers/ServicesProvider';
 import { useToday } from '@/src/providers/TodayProvider';
@@ -33,14 +34,15 @@ export function ServiceEntryFormScreen({
   const { region } = useAdapters();
   const today = useToday();
   const formatter = useFormatter();
-  const { vehicle, serviceEntries, reminders, currentOdometer } = useVehicleLog();
+  const { vehicle, serviceEntries, reminders, currentOdometer, photosByOwnerId } = useVehicleLog();
   const storedEntry = serviceEntries.find(({ id }) => id === entryId);
   const reminder = reminders.find(({ id }) => id === completedReminderId);
   const initialEntry = reminder ? prefillFromReminder(reminder, currentOdometer) : storedEntry;
 
-  const { form, submitForm, finishForm } = useGuardedForm(
+  const { form, photoSectionProps, submitForm, finishForm } = usePhotoForm(
     createServiceFormSchema(region, today, storedEntry),
     getServiceFormValues(initialEntry, today, formatter),
+    { storedPhotos: storedEntry && photosByOwnerId.get(storedEntry.id) },
   );
   const { identity, saveRecord } = useRecordSaver({
     storedEntry,
@@ -49,11 +51,11 @@ export function ServiceEntryFormScreen({
     finishForm,
   });
 
-  function saveEntry(fields: ServiceFormOutput): Promise<void> {
+  function saveEntry(fields: ServiceFormOutput, photos: PhotoAttachment[]): Promise<void> {
     const entry = { ...identity, ...fields };
     const toastSuffix =
       reminder && (canResetReminder(reminder, entry) ? 'Reminder reset' : 'Reminder unchanged');
-    return saveRecord({ kind: 'service', entry }, { completedReminderId, toastSuffix });
+    return saveRecord({ kind: 'service', entry }, { photos, completedReminderId, toastSuffix });
   }
 
   return (
@@ -63,6 +65,7 @@ export function ServiceEntryFormScreen({
       footer={<Button label="Save" className="flex-1" onPress={() => submitForm(saveEntry)} />}
     >
       <ServiceFields form={form} entryId={identity.id} />
+      <PhotoSection {...photoSectionProps} />
     </FormLayout>
   );
 }

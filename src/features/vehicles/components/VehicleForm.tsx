@@ -6,9 +6,10 @@ import { MenuRow } from '@/src/components/common/MenuRow';
 import { SectionHeading } from '@/src/components/common/SectionHeading';
 import type { VehicleUnits } from '@/src/domain/units';
 import type { VehicleLog } from '@/src/domain/vehicleLog';
+import { PhotoSection } from '@/src/features/photos/components/PhotoSection';
 import { deletePhotoFiles } from '@/src/features/photos/photoFiles';
+import { usePhotoForm } from '@/src/features/photos/usePhotoForm';
 import { useFormatter } from '@/src/hooks/useFormatter';
-import { useGuardedForm } from '@/src/hooks/useGuardedForm';
 import { playSaveHaptic } from '@/src/lib/haptics';
 import { showSuccessToast } from '@/src/lib/toasts';
 import { useRootNavigation } from '@/src/navigation/routes';
@@ -32,9 +33,10 @@ export function VehicleForm({ vehicleLog, initialUnits }: Props): ReactElement {
   const vehicle = vehicleLog?.vehicle;
   const isArchived = vehicle?.archived ?? false;
   const [{ id, createdAt }] = useState(() => vehicle ?? repository.createIdentity());
-  const { form, submitForm, finishForm } = useGuardedForm(
+  const { form, photoSectionProps, submitForm, finishForm } = usePhotoForm(
     createVehicleFormSchema(region, useToday()),
     getVehicleFormValues(vehicle ?? initialUnits, useFormatter()),
+    { storedPhotos: vehicleLog?.photosByOwnerId.get(id), maxCount: 1 },
   );
 
   function returnToGarage(): void {
@@ -43,8 +45,11 @@ export function VehicleForm({ vehicleLog, initialUnits }: Props): ReactElement {
   }
 
   function saveVehicle(archived: boolean, toastMessage: string): Promise<void> {
-    return submitForm(async (fields) => {
-      const removedPhotoIds = await repository.saveVehicle({ ...fields, id, createdAt, archived });
+    return submitForm(async (fields, photos) => {
+      const removedPhotoIds = await repository.saveVehicle(
+        { ...fields, id, createdAt, archived },
+        photos,
+      );
       playSaveHaptic();
       showSuccessToast(toastMessage);
       returnToGarage();
@@ -68,6 +73,7 @@ export function VehicleForm({ vehicleLog, initialUnits }: Props): ReactElement {
         isNew={!vehicle}
         areUnitsLocked={Boolean(vehicleLog?.records.length)}
       />
+      <PhotoSection {...photoSectionProps} />
       {vehicle && (
         <>
           <SectionHeading title={isArchived ? 'Archived' : 'Sold or retired?'} />
