@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Card } from '@/src/components/common/Card';
 import type { Photo } from '@/src/domain/entities';
 
-import { PhotoThumbnail } from './PhotoTiles';
+import { PhotoThumbnail, TileGrid } from './PhotoTiles';
 
 type Props = { photos: readonly Photo[] };
 
@@ -16,11 +15,11 @@ export function PhotoCard({ photos }: Props): ReactElement | null {
       <AppText role="heading" weight="semibold">
         Photos
       </AppText>
-      <View className="flex-row flex-wrap gap-2">
+      <TileGrid>
         {photos.map((photo, index) => (
           <PhotoThumbnail key={photo.id} photos={photos} index={index} />
         ))}
-      </View>
+      </TileGrid>
     </Card>
   );
 }

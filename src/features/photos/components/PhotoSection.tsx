@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Notice } from '@/src/components/common/Notice';
 import { SectionHeading } from '@/src/components/common/SectionHeading';
@@ -8,7 +8,7 @@ import type { PhotoAttachment } from '@/src/domain/entities';
 import { runWithErrorToast } from '@/src/lib/runWithErrorToast';
 import { useAdapters } from '@/src/providers/ServicesProvider';
 
-import { PhotoThumbnail, ProgressTile, TileButton, TileCaption } from './PhotoTiles';
+import { PhotoThumbnail, ProgressTile, TileButton, TileCaption, TileGrid } from './PhotoTiles';
 
 export type PhotoSectionProps = {
   photos: readonly PhotoAttachment[];
@@ -49,6 +49,11 @@ export function PhotoSection({
     onPress: () => runWithErrorToast(openSystemSettings, 'Could not open settings'),
   };
 
+  useEffect(() => {
+    if (!deniedSource) return;
+    AccessibilityInfo.announceForAccessibility(PERMISSION_NOTICES[deniedSource].message);
+  }, [deniedSource]);
+
   return (
     <>
       {maxCount === 1 ? (
@@ -57,10 +62,11 @@ export function PhotoSection({
         <SectionHeading title="Photos" detail={`${photos.length} of ${maxCount}`} />
       )}
       <View className="gap-3 p-4">
+        {/* Above the tiles, which are usually at the bottom edge of the screen. */}
         {deniedSource && (
           <Notice {...PERMISSION_NOTICES[deniedSource]} tone="warning" action={settingsAction} />
         )}
-        <View className="flex-row flex-wrap gap-3">
+        <TileGrid>
           {photos.length + pendingCount < maxCount &&
             SOURCE_TILES.map(({ source, ...captionProps }) => (
               <TileButton
@@ -83,7 +89,7 @@ export function PhotoSection({
           {Array.from({ length: pendingCount }, (_, index) => (
             <ProgressTile key={index} />
           ))}
-        </View>
+        </TileGrid>
       </View>
     </>
   );

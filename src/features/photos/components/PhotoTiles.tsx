@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Icon, type IconName } from '@/src/components/common/Icon';
@@ -15,7 +15,20 @@ type ButtonProps = { label: string; isDisabled?: boolean; onPress(): void; child
 type ThumbnailProps = { photos: readonly PhotoAttachment[]; index: number; onRemove?(): void };
 
 const TILE_CLASS =
-  'h-20 w-20 items-center justify-center overflow-hidden rounded-[10px] bg-surface-muted';
+  'aspect-square w-full items-center justify-center overflow-hidden rounded-[10px] bg-surface-muted';
+const FOUR_COLUMN_MIN_WIDTH = 360;
+
+export function TileGrid({ children }: { children: ReactNode }): ReactElement {
+  const widthClass = useWindowDimensions().width < FOUR_COLUMN_MIN_WIDTH ? 'w-[33.3%]' : 'w-1/4';
+  return (
+    <View className="-m-[5px] flex-row flex-wrap">
+      {Children.map(
+        children,
+        (tile) => tile && <View className={`p-[5px] ${widthClass}`}>{tile}</View>,
+      )}
+    </View>
+  );
+}
 
 export function TileCaption({ icon, caption }: CaptionProps): ReactElement {
   return (
