@@ -12,6 +12,7 @@ export function createVehicleLog(overrides = {}) {
     ...records,
     vehicle,
     fuelEntries: [...records.fuelEntries].sort(compareEntries),
+    serviceEntries: [...records.serviceEntries].sort(compareEntries),
     currentOdometer: Math.max(vehicle.startOdometer, ...entries.map((entry) => entry.odometer)),
   });
 }

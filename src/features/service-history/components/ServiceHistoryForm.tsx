@@ -45,7 +45,11 @@ export function ServiceHistoryForm({ vehicles, log, onVehicleChange }: Props): R
   async function chooseVehicle(): Promise<void> {
     const vehicleId = await requestChoice({
       title: 'Vehicle',
-      choices: vehicles.map(({ id, name }) => ({ value: id, label: name })),
+      choices: vehicles.map(({ id, name, archived }) => ({
+        value: id,
+        label: name,
+        description: archived ? 'Archived' : undefined,
+      })),
       selectedValue: log.vehicle.id,
     });
     if (vehicleId !== null) onVehicleChange(vehicleId);
