@@ -1,6 +1,7 @@
 import { addMoney, sumMoney } from '../decimal';
-import { getRecordCost, type LogRecord } from '../logRecords';
+import type { FuelEntry, ServiceEntry } from '../entities';
 import { isExpenseOnly, SERVICE_TYPES, type ServiceType } from '../serviceTypes';
+import type { LogSlice } from './logSlice';
 
 /** The segments of a cost bar, from the bottom up. */
 export const COST_GROUPS = ['fuel', 'service', 'other'] as const;
@@ -16,45 +17,35 @@ export type CostCategory = {
   cost: number;
 };
 
-/** An odometer reading has no cost, so its group has no effect on any sum. */
-function getCostGroup(record: LogRecord): CostGroup {
-  if (record.kind === 'fuel') return 'fuel';
-  return record.kind === 'service' && !isExpenseOnly(record.entry.types) ? 'service' : 'other';
+function getCostGroup(entry: ServiceEntry): CostGroup {
+  return isExpenseOnly(entry.types) ? 'other' : 'service';
 }
 
-export function countServices(records: readonly LogRecord[]): number {
-  return records.filter((record) => getCostGroup(record) === 'service').length;
+function sumFuelCost(fuelEntries: readonly FuelEntry[]): number {
+  return sumMoney(fuelEntries.map((entry) => entry.totalCost));
 }
 
-export function sumCostsByGroup(records: readonly LogRecord[]): Costs {
-  const costs = { fuel: 0, service: 0, other: 0 };
-  for (const record of records) {
-    const group = getCostGroup(record);
-    costs[group] = addMoney(costs[group], getRecordCost(record));
+export function sumCostsByGroup({ fuelEntries, serviceEntries }: LogSlice): Costs {
+  const costs = { fuel: sumFuelCost(fuelEntries), service: 0, other: 0 };
+  for (const entry of serviceEntries) {
+    const group = getCostGroup(entry);
+    costs[group] = addMoney(costs[group], entry.cost);
   }
   return { ...costs, total: sumMoney(Object.values(costs)) };
-}
-
-function getCategoryTypes(record: LogRecord): ServiceType[] {
-  if (record.kind !== 'service') return [];
-  return SERVICE_TYPES.filter((type) => record.entry.types.includes(type));
 }
 
 /**
  * Returns the categories that have a cost, largest first. A service with several types has one
  * cost that cannot be apportioned, so each combination of types is a category of its own.
  */
-export function sumCostsByCategory(records: readonly LogRecord[]): CostCategory[] {
+export function sumCostsByCategory({ fuelEntries, serviceEntries }: LogSlice): CostCategory[] {
   const categories = new Map<string, CostCategory>();
-  for (const record of records) {
-    const types = getCategoryTypes(record);
-    const key = record.kind === 'service' ? types.join('+') : record.kind;
-    let category = categories.get(key);
-    if (!category) {
-      category = { key, group: getCostGroup(record), types, cost: 0 };
-      categories.set(key, category);
-    }
-    category.cost = addMoney(category.cost, getRecordCost(record));
+  categories.set('fuel', { key: 'fuel', group: 'fuel', types: [], cost: sumFuelCost(fuelEntries) });
+  for (const entry of serviceEntries) {
+    const types = SERVICE_TYPES.filter((type) => entry.types.includes(type));
+    const key = types.join('+');
+    const cost = addMoney(categories.get(key)?.cost ?? 0, entry.cost);
+    categories.set(key, { key, group: getCostGroup(entry), types, cost });
   }
   return [...categories.values()]
     .filter((category) => category.cost > 0)

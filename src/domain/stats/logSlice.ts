@@ -2,7 +2,7 @@ import type { DateRange, LocalDate } from '../localDate';
 import type { VehicleLog } from '../vehicleLog';
 
 /** The records of a date range and the intervals that close in it, oldest first. */
-export type LogSlice = Pick<VehicleLog, 'records' | 'fuelEntries' | 'intervals'>;
+export type LogSlice = Pick<VehicleLog, 'records' | 'fuelEntries' | 'serviceEntries' | 'intervals'>;
 
 /** Binary search. `predicate` must be true for a prefix of `items`, whose length is returned. */
 function findPartitionIndex<Item>(
@@ -35,6 +35,7 @@ export function sliceLog(log: LogSlice, range: DateRange): LogSlice {
   return {
     records: sliceByDate(log.records, (record) => record.entry.date, range),
     fuelEntries: sliceByDate(log.fuelEntries, (entry) => entry.date, range),
+    serviceEntries: sliceByDate(log.serviceEntries, (entry) => entry.date, range),
     intervals: sliceByDate(log.intervals, (interval) => interval.closingDate, range),
   };
 }

@@ -35,7 +35,7 @@ export function calculatePeriodStats(
     recordCount: records.length,
     bars: splitRange(range, period).map((barRange) => ({
       range: barRange,
-      costs: sumCostsByGroup(sliceLog(log, barRange).records),
+      costs: sumCostsByGroup(sliceLog(log, barRange)),
     })),
     economyTrend: buildEconomyTrend(intervals, period),
     priceTrend: buildPriceTrend(fuelEntries, period),
@@ -45,5 +45,5 @@ export function calculatePeriodStats(
 
 export function calculateRangeStats(log: LogSlice, range: DateRange): RangeStats {
   const slice = sliceLog(log, range);
-  return { summary: calculateSummary(slice), categories: sumCostsByCategory(slice.records) };
+  return { summary: calculateSummary(slice), categories: sumCostsByCategory(slice) };
 }

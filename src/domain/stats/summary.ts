@@ -1,7 +1,8 @@
 import { roundDistance, roundQuantity } from '../decimal';
 import { calculateAverageEconomy } from '../economy';
 import type { LogRecord } from '../logRecords';
-import { type Costs, countServices, sumCostsByGroup } from './costs';
+import { isExpenseOnly } from '../serviceTypes';
+import { type Costs, sumCostsByGroup } from './costs';
 import type { LogSlice } from './logSlice';
 
 /** Distances and volumes are in the vehicle's units. */
@@ -33,8 +34,9 @@ function calculateDistance(records: readonly LogRecord[]): number {
   return maxOdometer > minOdometer ? roundDistance(maxOdometer - minOdometer) : 0;
 }
 
-export function calculateSummary({ records, fuelEntries, intervals }: LogSlice): Summary {
-  const costs = sumCostsByGroup(records);
+export function calculateSummary(slice: LogSlice): Summary {
+  const { records, fuelEntries, serviceEntries, intervals } = slice;
+  const costs = sumCostsByGroup(slice);
   const distance = calculateDistance(records);
   const outlierCount = intervals.filter((interval) => interval.outlier).length;
   return {
@@ -46,6 +48,6 @@ export function calculateSummary({ records, fuelEntries, intervals }: LogSlice):
     outlierCount,
     volume: roundQuantity(fuelEntries.reduce((volume, entry) => volume + entry.volume, 0)),
     fillUpCount: fuelEntries.length,
-    serviceCount: countServices(records),
+    serviceCount: serviceEntries.filter((entry) => !isExpenseOnly(entry.types)).length,
   };
 }

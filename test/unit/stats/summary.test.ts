@@ -120,7 +120,7 @@ describe('average economy', () => {
 
 describe('cost by category', () => {
   function getCategoryCosts(log) {
-    return sumCostsByCategory(log.records).map(({ key, cost }) => [key, cost]);
+    return sumCostsByCategory(log).map(({ key, cost }) => [key, cost]);
   }
 
   test('lists the largest first', () => {
