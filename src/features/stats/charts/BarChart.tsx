@@ -1,20 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg from 'react-native-svg';
 
 import type { StatsPeriod } from '@/src/domain/stats/periods';
 import type { CostBar } from '@/src/domain/stats/periodStats';
 import { useFormatter } from '@/src/hooks/useFormatter';
 
-import { CANVAS_HEIGHT } from './axis';
 import { AxisLabel } from './AxisLabel';
 import { formatBarLabel, formatCostTick, selectLabeledBars } from './axisLabels';
 import { calculateCostAxis } from './barGeometry';
 import { BarShapes } from './BarShapes';
+import { ChartCanvas } from './ChartCanvas';
 import { ChartFrame } from './ChartFrame';
 import { createScrubGesture } from './gestures';
-import { GridLines } from './GridLines';
 
 type Props = {
   period: StatsPeriod;
@@ -58,9 +56,7 @@ export function BarChart({
         />
       )}
       <View accessible role="img" aria-label={spokenSummary} className="pb-1">
-        <Svg width={width} height={CANVAS_HEIGHT}>
-          <GridLines axis={axis} width={width} />
-        </Svg>
+        <ChartCanvas axis={axis} width={width} />
         <View className="-mt-1 flex-row">
           {selectLabeledBars(bars, period).map((bar) => (
             <AxisLabel

@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 
 import type { ColorName } from '@/src/constants/theme';
 import type { Trend } from '@/src/domain/stats/trends';
 import { useThemeColors } from '@/src/hooks/useThemeColors';
 
-import { type Axis, BASELINE_Y, CANVAS_HEIGHT, convertValueToY } from './axis';
+import { type Axis, BASELINE_Y, convertValueToY } from './axis';
 import { AxisLabel } from './AxisLabel';
 import { formatTimeAxisLabels } from './axisLabels';
+import { ChartCanvas } from './ChartCanvas';
 import { ChartFrame } from './ChartFrame';
 import { createScrubGesture, createTapGesture } from './gestures';
-import { GridLines } from './GridLines';
 import { calculateVertices, findNearestIndex } from './lineGeometry';
 import { LineShapes } from './LineShapes';
 
@@ -73,8 +73,7 @@ export function LineChart({
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={selectAdjacentPoint}
         >
-          <Svg width={width} height={CANVAS_HEIGHT}>
-            <GridLines axis={axis} width={width} />
+          <ChartCanvas axis={axis} width={width}>
             <Path
               d={`M0 ${convertValueToY(trend.average.value, axis)}H${width}`}
               stroke={colors['text-secondary']}
@@ -98,7 +97,7 @@ export function LineChart({
                 />
               </>
             )}
-          </Svg>
+          </ChartCanvas>
         </View>
       </GestureDetector>
       <View

@@ -1,6 +1,6 @@
 import { Gesture, type PanGesture, type TapGesture } from 'react-native-gesture-handler';
 
-/** Below the 10 points at which the scroll view and the iOS back swipe would take the touch. */
+/** In points. Small, so that the chart takes a drag before the back swipe can. */
 const ACTIVATION_DISTANCE = 6;
 
 /** Reports the finger's x position during a horizontal drag. A vertical drag still scrolls. */

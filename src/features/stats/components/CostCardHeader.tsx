@@ -36,7 +36,13 @@ export function CostCardHeader({
         isLargeText ? 'items-start' : '-my-2.5 flex-row items-center justify-between gap-2'
       }
     >
-      <AppText role="heading" weight="semibold" className="shrink">
+      <AppText
+        role="heading"
+        weight="semibold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="shrink"
+      >
         {title}
       </AppText>
       {hasSelection ? (

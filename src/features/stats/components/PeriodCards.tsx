@@ -52,7 +52,7 @@ export function PeriodCards({ log }: Props): ReactElement {
       {stats.recordCount === 0 && (
         <Notice
           icon="calendar-outline"
-          message={`No records in the last ${formatChartDuration(period)}. All-time totals are below.`}
+          message={`No records in the last ${formatChartDuration(period)}. Totals for all time are below.`}
         />
       )}
       <CostCard
