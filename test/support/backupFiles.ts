@@ -91,15 +91,3 @@ export async function importBytes({ repository, adapters }, bytes, onProgress = 
   await importBackup(repository, adapters, uri, { onProgress, confirmPlan });
   return confirmPlan.mock.calls[0]?.[0] ?? null;
 }
-
-export function setPickedFile(adapters, bytes) {
-  adapters.documentPicker.pickDocument.mockImplementationOnce(async () => ({
-    uri: adapters.writeCacheFile('bin', bytes),
-    name: 'backup',
-  }));
-}
-
-export function getSharedFile({ shareSheet, fileStore }) {
-  const [uri, mimeType] = shareSheet.shareFile.mock.lastCall;
-  return { name: uri.split('/').at(-1), mimeType, bytes: Buffer.from(fileStore.files.get(uri)) };
-}

@@ -1,5 +1,6 @@
 import type { Repository } from '@/src/database/Repository';
 import type { DeviceAdapters } from '@/src/device/DeviceAdapters';
+import { deleteUnreferencedFiles } from '@/src/features/photos/photoFiles';
 import { logError } from '@/src/lib/logError';
 
 import { dismissBackupPrompt, markBackedUp } from './backupStatus';
@@ -30,8 +31,8 @@ export async function importBackup(
 ): Promise<'imported' | 'declined' | 'unchanged'> {
   // `staging` is cleared at launch, so the copy does not outlive an interrupted import.
   const stagingUri = fileStore.getUri('staging', generateId());
-  await fileStore.moveFile(pickedUri, stagingUri);
   try {
+    await fileStore.moveFile(pickedUri, stagingUri);
     onProgress(0);
     await yieldToEventLoop();
     const plan = await planRestore(repository, fileStore, stagingUri);
@@ -47,6 +48,6 @@ export async function importBackup(
     );
     return 'imported';
   } finally {
-    await fileStore.deleteFile(stagingUri).catch((error: unknown) => logError('deleteFile', error));
+    await deleteUnreferencedFiles(fileStore, [pickedUri, stagingUri]);
   }
 }

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { openSettingsRow } from '../support/backupActions';
+import { createInstallation, readStoredData, writePhotoFiles } from '../support/backupFiles';
+import { createFuelEntry, createPhoto, createReminder } from '../support/factories';
+import { renderApp } from '../support/renderApp';
+import { fillFields, pressButton } from '../support/userActions';
+
+const RECORDS = {
+  fuelEntries: [createFuelEntry()],
+  reminders: [createReminder()],
+  photos: [createPhoto()],
+};
+
+async function deleteAllData() {
+  await openSettingsRow('Delete all data');
+  await fillFields({ 'Type “delete” to confirm': ' Delete ' });
+  await pressButton('Delete all');
+}
+
+test('needs the typed confirmation', async () => {
+  await renderApp(RECORDS);
+  await openSettingsRow('Delete all data');
+  expect(screen.getByRole('button', { name: 'Delete all' })).toBeDisabled();
+});
+
+test('leaves the data and the Garage of a new installation', async () => {
+  const app = await renderApp(RECORDS);
+  await app.repository.updateSettings({ currencySymbol: '£' });
+
+  await deleteAllData();
+
+  expect(screen.getByRole('button', { name: 'Add your first vehicle' })).toBeOnTheScreen();
+  expect(await readStoredData(app)).toEqual(await readStoredData(await createInstallation()));
+});
+
+test('removes the photos and the cached exports', async () => {
+  const app = await renderApp(RECORDS);
+  const { fileStore } = app.adapters;
+  await writePhotoFiles(app, RECORDS.photos);
+  await fileStore.writeBytes(fileStore.getUri('exports', 'Brimlog.csv'), [1]);
+
+  await deleteAllData();
+
+  expect(fileStore.files.size).toBe(0);
+});
+
+test('removes the form draft', async () => {
+  const { repository } = await renderApp(RECORDS);
+  await repository.setLocalState('formDraft', { values: { note: 'Private' } });
+
+  await deleteAllData();
+
+  expect(await repository.getLocalState('formDraft')).toBeNull();
+});
