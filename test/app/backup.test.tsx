@@ -52,7 +52,7 @@ test.each([
 test('the confirmation counts the missing photo files', async () => {
   await openBackupScreen(RECORDS.photos.slice(1));
   await pressButton('Back up now');
-  expect(screen.getByText(/It lacks 1 photo missing from this phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/1 missing photo could not be included/)).toBeOnTheScreen();
 });
 
 describe('while the second photo is read', () => {

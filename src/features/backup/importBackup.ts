@@ -15,8 +15,9 @@ type ImportCallbacks = {
 /** A garage that was just restored to an empty phone needs no new backup yet. */
 async function updateBackupStatus(repository: Repository, plan: RestorePlan): Promise<void> {
   if (!plan.isGarageEmpty) return;
-  if (plan.missingPhotoCount === 0) await markBackedUp(repository, plan.backup.exportedAt);
-  else await dismissBackupPrompt(repository);
+  const lacksAllPhotos = plan.missingPhotoCount > 0 && plan.photoFiles.length === 0;
+  if (lacksAllPhotos) await dismissBackupPrompt(repository);
+  else await markBackedUp(repository, plan.backup.exportedAt);
 }
 
 /**

@@ -6,7 +6,7 @@ import { assertWithinLimit } from './backupErrors';
 import { type Backup, BACKUP_JSON_FILE_NAME, getPhotoArchivePath } from './backupFormat';
 import { parseBackupJson } from './parseBackupJson';
 
-export type BackupFile = {
+type BackupFile = {
   backup: Backup;
   /** The archive entries, by photo id. A JSON file has none. */
   photoEntries: Map<string, ZipEntry>;

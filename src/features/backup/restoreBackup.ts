@@ -15,7 +15,7 @@ export type RestorePlan = MergePlan & {
   backup: Backup;
   /** The archived photos that have no local file. A local file is never replaced. */
   photoFiles: PhotoFile[];
-  /** The imported photos that have neither an archive entry nor a local file. */
+  /** The number of added photos that have neither an archive entry nor a local file. */
   missingPhotoCount: number;
   isGarageEmpty: boolean;
 };
@@ -34,14 +34,13 @@ export async function planRestore(
   const mergePlan = buildMergePlan(backup, localRecords, await repository.getSettings());
 
   const localFileNames = new Set(await fileStore.listFileNames('photos'));
-  const photosWithoutFile = backup.records.photos.filter(
-    ({ id }) => !mergePlan.skippedPhotoIds.has(id) && !localFileNames.has(getPhotoFileName(id)),
-  );
-  const photoFiles = photosWithoutFile.flatMap(({ id }) => {
-    const entry = photoEntries.get(id);
-    return entry ? [{ photoId: id, entry }] : [];
-  });
-  const missingPhotoCount = photosWithoutFile.length - photoFiles.length;
+  const hasLocalFile = (photoId: string): boolean => localFileNames.has(getPhotoFileName(photoId));
+  const photoFiles = [...photoEntries]
+    .map(([photoId, entry]) => ({ photoId, entry }))
+    .filter(({ photoId }) => !hasLocalFile(photoId) && !mergePlan.skippedPhotoIds.has(photoId));
+  const missingPhotoCount = mergePlan.changedRecords.photos.filter(
+    ({ id }) => !hasLocalFile(id) && !photoEntries.has(id),
+  ).length;
   const isGarageEmpty = localRecords.vehicles.length === 0;
   return { ...mergePlan, backup, photoFiles, missingPhotoCount, isGarageEmpty };
 }

@@ -41,7 +41,7 @@ export function ImportConfirmationDialog({ plan, onClose }: Props): ReactElement
           />
         )}
         {plan.changedSettings !== null && !plan.isGarageEmpty && (
-          <Notice icon="options-outline" message="Your settings will change to the backup’s." />
+          <Notice icon="options-outline" message="The backup’s settings will replace yours." />
         )}
         {missingPhotoCount > 0 && (
           <Notice

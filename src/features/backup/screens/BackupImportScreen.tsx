@@ -20,6 +20,8 @@ import type { ProgressCallback } from '../progress';
 import type { RestorePlan } from '../restoreBackup';
 import { useCancelableAction } from '../useCancelableAction';
 
+const REJECTION_TITLE = 'File is not a valid backup';
+
 const STEPS: Step[] = [
   {
     icon: 'search-outline',
@@ -50,7 +52,7 @@ export function BackupImportScreen({ navigation }: RootScreenProps<'BackupImport
   function showRejection(error: unknown): void {
     if (!(error instanceof UserFacingError)) throw error;
     setRejectionCause(error.message);
-    AccessibilityInfo.announceForAccessibility(error.message);
+    AccessibilityInfo.announceForAccessibility(`${REJECTION_TITLE}. ${error.message}`);
   }
 
   async function pickAndImport(onProgress: ProgressCallback): Promise<void> {
@@ -102,7 +104,7 @@ export function BackupImportScreen({ navigation }: RootScreenProps<'BackupImport
         <EmptyState
           icon="alert-circle-outline"
           tone="danger"
-          title="File is not a valid backup"
+          title={REJECTION_TITLE}
           message={rejectionCause}
         />
       )}

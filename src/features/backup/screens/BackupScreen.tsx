@@ -63,7 +63,7 @@ export function BackupScreen(): ReactElement {
   function confirmSaved(missingPhotoCount: number): Promise<boolean> {
     const missingPhotoNote =
       missingPhotoCount > 0
-        ? ` It lacks ${formatter.formatCount(missingPhotoCount, 'photo')} missing from this phone.`
+        ? `\n\n${formatter.formatCount(missingPhotoCount, 'missing photo')} could not be included.`
         : '';
     return requestConfirmation({
       title: 'Did you save the backup?',

@@ -114,7 +114,7 @@ export function ExportForm({ records, initialVehicleId }: Props): ReactElement {
         <PickerRow
           label="Records"
           value={csvKind === 'all' ? ALL_KINDS_CHOICE.label : kindLabels[csvKind]}
-          hint={csvKind === 'all' ? 'One ZIP, with a CSV for each kind' : 'One CSV file'}
+          hint={csvKind === 'all' ? 'One ZIP of CSV files' : 'One CSV file'}
           onPress={chooseKind}
         />
       )}
