@@ -9,7 +9,7 @@ import { buildEconomyTrend, buildPriceTrend, type Trend } from './trends';
 export type CostBar = { range: DateRange; costs: Costs };
 
 /** The data of the three charts. */
-export type PeriodStats = {
+type PeriodStats = {
   range: DateRange;
   recordCount: number;
   /** Oldest first, with one bar for each period, including those without records. */
@@ -21,7 +21,7 @@ export type PeriodStats = {
 };
 
 /** The data of the cards, which cover either the whole chart or one bar. */
-export type RangeStats = { summary: Summary; categories: CostCategory[] };
+type RangeStats = { summary: Summary; categories: CostCategory[] };
 
 export function calculatePeriodStats(
   log: LogSlice,

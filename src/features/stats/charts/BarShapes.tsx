@@ -2,8 +2,8 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
-  ReduceMotion,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -22,18 +22,14 @@ const MAX_BAR_WIDTH = 32;
 const CORNER_RADIUS = 3;
 const UNSELECTED_OPACITY = 0.45;
 
-const GROWTH_TIMING = {
-  duration: 350,
-  easing: Easing.out(Easing.cubic),
-  reduceMotion: ReduceMotion.System,
-};
+const GROWTH_TIMING = { duration: 350, easing: Easing.out(Easing.cubic) };
 
 const styles = StyleSheet.create({ layer: { position: 'absolute', transformOrigin: 'bottom' } });
 
 /** Draws the stacked bars, which grow from the baseline on mount. */
 export function BarShapes({ bars, selectedBar, axis, width }: Props): ReactElement {
   const colors = useThemeColors();
-  const scale = useSharedValue(0);
+  const scale = useSharedValue(useReducedMotion() ? 1 : 0);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleY: scale.get() }] }));
   useEffect(() => scale.set(withTiming(1, GROWTH_TIMING)), [scale]);
 
