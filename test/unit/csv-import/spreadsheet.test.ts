@@ -60,6 +60,27 @@ describe('column matching', () => {
     expect(fuelEntries.map((entry) => entry.totalCost)).toEqual([30, 20, 35, 25, 40]);
   });
 
+  it('asks for the volume before it reads unnamed costs as services', async () => {
+    const { questions } = await previewImport(
+      'Date,Odometer,Consumption,Cost\n2024-03-05,42000,35,60',
+    );
+    expect(questions).toEqual({ columns: 'Which column holds the volume?' });
+  });
+
+  it('does not read names under "Filled by" as the full-tank flag', async () => {
+    const { fuelEntries } = await previewImport(
+      'Date,Odometer,Litres,Filled by\n2024-03-05,42000,35,Ann',
+    );
+    expect(fuelEntries).toMatchObject([{ fullTank: true }]);
+  });
+
+  it('does not read a vehicle name with three numbers as a date', async () => {
+    const { vehicle } = await previewImport(
+      'Car,Date,Odometer,Litres\n2015 Golf 1.4,2024-03-05,42000,35',
+    );
+    expect(vehicle.name).toBe('2015 Golf 1.4');
+  });
+
   it('reads a price in pence', async () => {
     const { fuelEntries } = await previewImport(
       'Date,Odometer,Litres,PPL\n2024-03-05,42000,40,149.9',
@@ -127,6 +148,36 @@ describe('rows', () => {
     });
   });
 
+  it('reads a row without fuel as a service when its note names one', async () => {
+    const { serviceEntries } = await previewImport([
+      'Date,Odometer,Gallons,Cost,Notes',
+      '2024-03-05,42000,10,35,',
+      '2024-03-06,42010,,45,Oil change',
+    ]);
+    expect(serviceEntries).toMatchObject([{ types: ['oil'], title: 'Oil change', cost: 45 }]);
+  });
+
+  it('reads a column of service costs, also beside a fill-up', async () => {
+    const preview = await previewImport([
+      'Date,Odometer,Gallons,Fuel cost,Maintenance,Maintenance cost',
+      '2024-03-05,42000,10,35,Wash,8',
+      '2024-03-06,42010,,,Brakes,200',
+    ]);
+    expect(preview).toMatchObject({
+      fuelEntries: [{ totalCost: 35 }],
+      serviceEntries: [
+        { title: 'Wash', cost: 8 },
+        { title: 'Brakes', cost: 200 },
+      ],
+    });
+  });
+
+  it('leaves out the vehicles after the first 100', async () => {
+    const rows = Array.from({ length: 101 }, (_, index) => `Van ${index},2024-03-05,42000,35`);
+    const { skippedRows } = await previewImport(['Vehicle,Date,Odometer,Litres', ...rows]);
+    expect(skippedRows).toEqual([[102, 'The file is over the limit of 100 vehicles.']]);
+  });
+
   it('keeps the whole of a long title in the notes', async () => {
     const title = 'Replaced the thermostat, '.repeat(4).trim();
     const { serviceEntries } = await previewImport(`Date,Work done,Cost\n2024-03-05,"${title}",90`);
@@ -136,7 +187,8 @@ describe('rows', () => {
   it.each([
     ['Total,,80,120', 'The date “Total” could not be read.'],
     ['2024-03-09,,40,60', 'The odometer is missing.'],
-    ['2024-03-09,42500,,', 'The volume is missing.'],
+    ['2024-03-09,42500,,60', 'The volume is missing.'],
+    ['2024-03-09,42500,,', 'The row has no volume or cost.'],
     ['2024-03-09,42500,lots,60', 'The volume “lots” is not a number.'],
     ['2024-03-09,42500,40,-60', 'The total cost “-60” is negative.'],
     ['2024-03-09,42500000,40,60', 'The odometer is out of range.'],

@@ -17,7 +17,7 @@ type Props = { session: ImportSession; onOpenColumns(): void };
 const DISTANCE_OPTIONS = DISTANCE_UNITS.map((unit) => ({ value: unit, label: unit }));
 const FUEL_OPTIONS: { value: SourceFuelUnit; label: string }[] = [
   { value: 'gal', label: 'US gal' },
-  { value: 'L', label: 'Litres' },
+  { value: 'L', label: 'L' },
   { value: 'ukGal', label: 'UK gal' },
   { value: 'kWh', label: 'kWh' },
 ];
@@ -33,8 +33,9 @@ export function FileQuestions({ session, onOpenColumns }: Props): ReactElement |
   const { questions, dateOrder, setUnits } = session;
   const { ambiguousDates, columnMatching } = session.source;
   const { distanceUnit, fuelUnit } = session.plan.openUnits;
-  if (!ambiguousDates && !columnMatching && distanceUnit === undefined && fuelUnit === undefined)
+  if (!ambiguousDates && !columnMatching && distanceUnit === undefined && fuelUnit === undefined) {
     return null;
+  }
 
   const exampleText = ambiguousDates?.example ?? '';
   const exampleDate = dateOrder && parseDate(exampleText, dateOrder, today);
@@ -46,6 +47,8 @@ export function FileQuestions({ session, onOpenColumns }: Props): ReactElement |
         <PickerRow
           label="Columns"
           value={`${matchedIndexes.length} of ${columnMatching.profiles.length} matched`}
+          hint={questions.columns}
+          isOpen={questions.columns !== undefined}
           onPress={onOpenColumns}
         />
       )}

@@ -31,8 +31,9 @@ export function ImportAction({ plan, recordCount, questionCount }: Props): React
       : formatter.formatCount(newVehicleCount, 'vehicle');
 
   function getBlockedLabel(): string | null {
-    if (questionCount > 0)
+    if (questionCount > 0) {
       return `Answer ${formatter.formatCount(questionCount, 'question')} first`;
+    }
     return recordCount + newVehicleCount === 0 ? 'Nothing new to import' : null;
   }
 

@@ -73,18 +73,21 @@ export function TargetVehicleRow({
     else if (vehicleId !== null) onChange({ kind: 'stored', vehicleId });
   }
 
+  const isNameInLabel = !isOnlyVehicle && vehicle.name === sourceName;
+  const newVehicleText = isNameInLabel ? 'New vehicle' : `New: ${vehicle.name}`;
   const hints: string[] = [];
   if (!isOnlyVehicle) hints.push(formatter.formatCount(records.length, 'record'));
   if (!isOnlyVehicle && !isProvisional && averageEconomy !== null) {
     hints.push(formatter.formatEconomy(averageEconomy, vehicle));
   }
-  if (isConverted && !isProvisional)
+  if (isConverted && !isProvisional) {
     hints.push(`Converted to ${vehicle.distanceUnit} and ${vehicle.fuelUnit}`);
+  }
 
   return (
     <PickerRow
       label={isOnlyVehicle ? 'Vehicle' : sourceName || 'No name'}
-      value={isNewVehicle ? `New: ${vehicle.name}` : vehicle.name}
+      value={isNewVehicle ? newVehicleText : vehicle.name}
       hint={joinTexts(hints) || undefined}
       onPress={compatibleVehicles.length > 0 ? chooseTarget : nameNewVehicle}
     />

@@ -17,7 +17,13 @@ export type ColumnMatching = {
   questions: Partial<Record<ColumnField, string>>;
 };
 
-const NUMBER_FIELDS: readonly ColumnField[] = ['odometer', 'volume', 'totalCost', 'pricePerUnit'];
+const NUMBER_FIELDS: readonly ColumnField[] = [
+  'odometer',
+  'volume',
+  'totalCost',
+  'pricePerUnit',
+  'serviceCost',
+];
 
 function getUnusedProfiles(
   profiles: readonly ColumnProfile[],
@@ -69,6 +75,10 @@ function matchHeaders(profiles: readonly ColumnProfile[], answers: ColumnAnswers
     matches[field] = selectCandidate(field, candidates)?.index;
   }
 
+  // In a table without fuel, the total includes a "Service cost" beside it.
+  if (typeof matches.volume !== 'number' && typeof matches.totalCost === 'number') {
+    matches.serviceCost = answers.serviceCost;
+  }
   matches.date ??= getUnusedProfiles(profiles, matches).find(
     ({ contents }) => contents.date,
   )?.index;
@@ -90,7 +100,11 @@ function findQuestions(
       contents.number && (!rule || (rule.content === 'number' && rule.fields.length > 0)),
   );
   addQuestion('date');
-  if (unusedNumberProfiles.length > 0) addQuestion('volume');
+  // Without a volume, costs would become services although no column names one.
+  const hasUnexplainedCosts =
+    typeof matches.totalCost === 'number' &&
+    typeof (matches.title ?? matches.category ?? matches.pricePerUnit) !== 'number';
+  if (unusedNumberProfiles.length > 0 || hasUnexplainedCosts) addQuestion('volume');
   const mayHaveFuel =
     questions.volume !== undefined || typeof (matches.volume ?? matches.pricePerUnit) === 'number';
   if (mayHaveFuel) addQuestion('odometer');

@@ -3,7 +3,7 @@ import { parseFullTankFlag } from '../parsing/cellText';
 import { getCell } from '../parsing/csvRows';
 import type { CsvTable } from '../parsing/CsvTable';
 import { isSerialDate, isWrittenDate } from '../parsing/dateColumn';
-import { createNumberParser } from '../parsing/numberColumn';
+import { createNumberParser, detectDecimalMark, isPlaceholder } from '../parsing/numberColumn';
 
 /** What a spreadsheet column's header and first values say about it. */
 export type ColumnProfile = {
@@ -23,13 +23,11 @@ const MIN_MONOTONIC_COUNT = 5;
 /** No vehicle covers this distance on one tank. */
 const MAX_TRIP_DISTANCE = 2_000;
 
-const parseSampleNumber = createNumberParser(null, 'distance', ',');
-
 function sampleValues(table: CsvTable, columnIndex: number): string[] {
   const values: string[] = [];
   for (const row of table.rows) {
     const value = getCell(row, columnIndex);
-    if (parseSampleNumber(value) !== null) values.push(value);
+    if (!isPlaceholder(value)) values.push(value);
     if (values.length === MAX_SAMPLE_COUNT) break;
   }
   return values;
@@ -53,7 +51,8 @@ function isMonotonicSequence(numbers: readonly number[]): boolean {
 
 function profileColumn(table: CsvTable, index: number): ColumnProfile {
   const values = sampleValues(table, index);
-  const numbers = values.map((value) => parseSampleNumber(value) ?? NaN);
+  const parseCell = createNumberParser(detectDecimalMark(values), 'distance', ',');
+  const numbers = values.map((value) => parseCell(value) ?? NaN);
   const isMonotonic = isMonotonicSequence(numbers.filter(Number.isFinite));
   const isDate = isTrueForHalf(values, isWrittenDate);
   const isNumber = !isDate && isTrueForHalf(numbers, Number.isFinite);
@@ -63,7 +62,7 @@ function profileColumn(table: CsvTable, index: number): ColumnProfile {
     number: isNumber,
     reading:
       isNumber && (isMonotonic || isTrueForHalf(numbers, (value) => value > MAX_TRIP_DISTANCE)),
-    flag: isTrueForHalf(values, (value) => parseFullTankFlag(value) !== null || !/\d/.test(value)),
+    flag: isTrueForHalf(values, (value) => parseFullTankFlag(value) !== null),
     text: !isDate && values.length > 0,
   };
   const header = table.getHeader(index);

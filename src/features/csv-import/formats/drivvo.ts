@@ -1,3 +1,9 @@
+import {
+  createVehicleGetter,
+  type DrivvoSection,
+  ENTRY_COLUMNS,
+  normalizeLayout,
+} from './drivvoLayout';
 import { findColumnByHeader } from './headerRules';
 import {
   describeSkippedTable,
@@ -5,11 +11,9 @@ import {
   type ImportFormat,
   SKIP_REASONS,
   type TableDescription,
-  type VehicleDetails,
 } from './ImportFormat';
 import { describeService } from './serviceDetails';
 import {
-  detectDistanceUnit,
   detectFuelUnit,
   joinTexts,
   normalizeText,
@@ -18,56 +22,26 @@ import {
 } from '../parsing/cellText';
 import { type CsvRow, getCell } from '../parsing/csvRows';
 import { type CsvSection, CsvTable, splitSections } from '../parsing/CsvTable';
-import { isWrittenDate } from '../parsing/dateColumn';
 import { hasNonZeroDigit } from '../parsing/numberColumn';
 
 // Drivvo translates its headers, so columns are read by index.
-const FUEL_COLUMNS = { odometer: 0, date: 1, pricePerUnit: 3, totalCost: 4, volume: 5 };
+const FUEL_COLUMNS = { ...ENTRY_COLUMNS, pricePerUnit: 3, totalCost: 4, volume: 5 };
 const FUEL_DETAIL_COLUMNS = { fuelName: 2, fullTank: 6, secondVolume: 10, secondFullTank: 11 };
-const SERVICE_COLUMNS = { odometer: 0, date: 1, totalCost: 2 };
+const SERVICE_COLUMNS = { ...ENTRY_COLUMNS, totalCost: 2 };
 const SERVICE_DETAIL_COLUMNS = { category: 3, shop: 4 };
-const WEB_VEHICLE_COLUMNS = {
-  name: 0,
-  make: 3,
-  model: 4,
-  plate: 5,
-  year: 6,
-  distanceUnit: 8,
-  vin: 9,
+// These columns move between versions, so the indexes apply only when no header is recognised.
+const STATION_AND_NOTE_COLUMNS_BY_COLUMN_COUNT: Record<number, number[]> = {
+  21: [18, 20],
+  29: [23, 27],
+  30: [23, 27],
+  31: [24, 28],
 };
+const LATEST_NOTES_COLUMNS = { service: 7, expense: 8 };
 
 const VEHICLE_SECTION_PATTERN = /^(vehic|veic|fahrzeug|voertuig|pojazd)/;
-const FUEL_SECTION_PATTERN = /^(refuel|(re)?abastec)/;
+const FUEL_SECTION_PATTERN = /^(refuell?ing|(re)?abasteci\w+to)s?$/;
 const SERVICE_SECTION_PATTERN =
-  /^(expense|ser[vw]i|despesa|gasto|depense|entretien|spes[ae]|ausgabe|wartung|uitgave|onderhoud|wydat|расход|сервис)/;
-
-type DrivvoSection = CsvSection & { isWebLayout: boolean };
-
-/** The web export writes non-ASCII characters as `%uXXXX` or `%XX`. */
-function decodeEscapes(text: string): string {
-  return text.replace(/%(u[\dA-F]{4}|[A-F][\dA-F])/g, (_, code: string) =>
-    String.fromCharCode(parseInt(code.replace('u', ''), 16)),
-  );
-}
-
-function moveFirstCellToEnd(cells: readonly string[], cellCount: number): string[] {
-  return Array.from({ length: cellCount }, (_, index) =>
-    decodeEscapes(cells[(index + 1) % cellCount] ?? ''),
-  );
-}
-
-/** Moves the web layout's leading vehicle name to the end, so that both layouts share indexes. */
-function normalizeLayout(section: CsvSection): DrivvoSection {
-  const { headers, rows } = section.table;
-  const isWebLayout =
-    !section.title.startsWith('##') && !isWrittenDate(getCell(rows[0], FUEL_COLUMNS.date));
-  if (!isWebLayout) return { ...section, isWebLayout };
-  const table = new CsvTable(
-    moveFirstCellToEnd(headers, headers.length),
-    rows.map((row) => ({ ...row, cells: moveFirstCellToEnd(row.cells, headers.length) })),
-  );
-  return { ...section, table, isWebLayout };
-}
+  /^(expense|ser[vw]i|despesa|gasto|depense|entretien|spes[ae]|ausgabe|wartung|uitgave|onderhoud|wydat|расход|сервис).{0,4}$/;
 
 /** In any language, the three fuels of a fill-up repeat the same volume header. */
 function isFuelSection({ key, table }: CsvSection): boolean {
@@ -77,34 +51,6 @@ function isFuelSection({ key, table }: CsvSection): boolean {
     FUEL_SECTION_PATTERN.test(key) ||
     volumeKey === table.columnKeys[FUEL_DETAIL_COLUMNS.secondVolume]
   );
-}
-
-function getWebVehicle(name: string, vehicleRows: readonly CsvRow[]): VehicleDetails {
-  const columns = WEB_VEHICLE_COLUMNS;
-  const row = vehicleRows.find(
-    (candidate) => decodeEscapes(getCell(candidate, columns.name)) === name,
-  );
-  return {
-    name,
-    make: decodeEscapes(getCell(row, columns.make)),
-    model: decodeEscapes(getCell(row, columns.model)),
-    plate: decodeEscapes(getCell(row, columns.plate)),
-    year: Number(getCell(row, columns.year)),
-    vin: getCell(row, columns.vin),
-    distanceUnit: detectDistanceUnit(getCell(row, columns.distanceUnit)),
-  };
-}
-
-function createVehicleGetter(
-  { table, isWebLayout }: DrivvoSection,
-  vehicleRows: readonly CsvRow[],
-): (row: CsvRow) => VehicleDetails {
-  if (isWebLayout)
-    return (row) => getWebVehicle(getCell(row, table.headers.length - 1), vehicleRows);
-  const nameColumn = findColumnByHeader(table, 'vehicleName');
-  const onlyName = vehicleRows.length === 1 ? getCell(vehicleRows[0], 0) : '';
-  const distanceUnit = detectDistanceUnit(table.getHeader(FUEL_COLUMNS.odometer));
-  return (row) => ({ name: getCell(row, nameColumn) || onlyName, distanceUnit });
 }
 
 /** The header names one unit, but gas and electricity rows are in units of their own. */
@@ -125,7 +71,12 @@ function describeFuelSection(
   const headerUnit = isWebLayout
     ? null
     : detectFuelUnit(table.getHeader(FUEL_COLUMNS.pricePerUnit));
-  const noteColumns = [findColumnByHeader(table, 'shop'), findColumnByHeader(table, 'note')];
+  const [stationColumn, noteColumn] =
+    STATION_AND_NOTE_COLUMNS_BY_COLUMN_COUNT[table.headers.length] ?? [];
+  const noteColumns = [
+    findColumnByHeader(table, 'shop') ?? stationColumn,
+    findColumnByHeader(table, 'note') ?? noteColumn,
+  ];
   const secondFuelRows = table.rows.filter((row) => hasNonZeroDigit(getCell(row, secondVolume)));
   // The flag of an unused second fuel holds the language's word for "no".
   const singleFuelRow = table.rows.find((row) => !hasNonZeroDigit(getCell(row, secondVolume)));
@@ -153,10 +104,12 @@ function describeServiceSection(
   section: DrivvoSection,
   vehicleRows: readonly CsvRow[],
 ): TableDescription {
-  const { table } = section;
+  const { key, table } = section;
   const firstOptionalColumn = SERVICE_DETAIL_COLUMNS.shop + 1;
   const titleColumn = findColumnByHeader(table, 'title', firstOptionalColumn);
-  const notesColumn = findColumnByHeader(table, 'note', firstOptionalColumn);
+  const notesColumn =
+    findColumnByHeader(table, 'note', firstOptionalColumn) ??
+    Math.min(LATEST_NOTES_COLUMNS[key === 'expense' ? key : 'service'], table.headers.length - 1);
   return {
     table,
     columns: SERVICE_COLUMNS,
@@ -188,8 +141,9 @@ export const DRIVVO_FORMAT: ImportFormat = {
     const sections = allSections
       .filter((section) => section !== vehicleSection)
       .map(normalizeLayout);
-    if (!sections.some((section) => isFuelSection(section) || isServiceSection(section)))
+    if (!sections.some((section) => isFuelSection(section) || isServiceSection(section))) {
       return null;
+    }
 
     const tables = sections.flatMap((section) => {
       if (isFuelSection(section)) return describeFuelSection(section, vehicleRows);

@@ -12,6 +12,7 @@ export const COLUMN_LABELS = {
   partialTank: 'Partial tank',
   missedPrevious: 'Missed fill-up',
   title: 'Service',
+  serviceCost: 'Service cost',
   category: 'Category',
   shop: 'Station or shop',
   note: 'Notes',
@@ -61,7 +62,7 @@ export const HEADER_RULES: HeaderRule[] = [
   createRule(
     ['fullTank'],
     'flag',
-    'full|fill(ed| ?up)$|^filled|\\bvol|plein|pieno|lleno|cheio|complet|pe[lł]n|\\bpln|полн|満タン',
+    'full|fill|^tank$|tankart|\\bvol(l|ge|$)|plein|pieno|lleno|cheio|complet|pe[lł]n|\\bpln|полн|満タン',
   ),
   // Derived figures and other numbers that are not imported.
   createRule(
@@ -73,6 +74,7 @@ export const HEADER_RULES: HeaderRule[] = [
     'trip|\\bdays?\\b|year|month|week|time|octane|\\btemp|speed|percent|%|latitude|longitude|discount|saving',
     '\\bid$|^(#|no|nr|n|index)$|number|invoice|\\bzip',
   ),
+  createRule(['date'], 'serialDate', DATE),
   createRule(
     ['pricePerUnit'],
     'number',
@@ -92,6 +94,7 @@ export const HEADER_RULES: HeaderRule[] = [
   ),
   // The same words over smaller values name the trip.
   createRule([], 'number', 'mile?age|miles|kms?\\b|(k|qu|ch)ilomet|distan|driven|strecke|afstand'),
+  createRule(['serviceCost'], 'number', 'servic|maintenance|repair|wartung|reparatur'),
   createRule(['volume'], 'number', FUEL_UNIT),
   createRule(
     ['volume'],
@@ -108,7 +111,6 @@ export const HEADER_RULES: HeaderRule[] = [
   createRule(['totalCost'], 'number', CURRENCY),
   createRule(['volume'], 'number', 'fuel|\\bgas\\b|petrol|diesel|gasolin|benzin|sprit|\\bfill'),
   createRule(['volume', 'totalCost'], 'number', 'amount|\\bamt'),
-  createRule(['date'], 'serialDate', DATE),
   createRule(['distanceUnit'], 'text', '(distance|odometer) ?units?$'),
   createRule(['fuelUnit'], 'text', '^(volume|fuel|fill|quantity)? ?units?$'),
   createRule(

@@ -1,11 +1,12 @@
 import {
   describeSkippedRow,
+  describeSkippedTable,
   describeUnknownSection,
   type ImportFormat,
   type RowDetails,
   SKIP_REASONS,
   type TableDescription,
-  VehicleDetails,
+  type VehicleDetails,
 } from './ImportFormat';
 import { describeService } from './serviceDetails';
 import { detectDistanceUnit, detectFuelUnit, isMarked, joinTexts } from '../parsing/cellText';
@@ -112,6 +113,7 @@ export const ROAD_TRIP_FORMAT: ImportFormat = {
       .map(({ key, title, table }) => {
         if (key === 'fuelrecords') return describeFuelRecords(table, vehicle);
         if (key === 'maintenancerecords') return describeMaintenanceRecords(table, vehicle);
+        if (key === 'roadtrips') return describeSkippedTable(table, SKIP_REASONS.trip);
         return describeUnknownSection(table, title);
       });
     return { tables };

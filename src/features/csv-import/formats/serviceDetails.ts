@@ -37,7 +37,7 @@ const TYPE_PATTERNS: [ServiceType, RegExp][] = [
 ];
 
 /** Returns the types that `text` names, or an empty list. */
-function detectServiceTypes(text: string): ServiceType[] {
+export function detectServiceTypes(text: string): ServiceType[] {
   const words = normalizeText(text);
   const types = TYPE_PATTERNS.filter(([, pattern]) => pattern.test(words)).map(([type]) => type);
   // "Parking brake" is maintenance, and "parking tax" is one expense.

@@ -9,7 +9,7 @@ import {
   type SourceUnits,
   type TableDescription,
 } from './ImportFormat';
-import { describeService } from './serviceDetails';
+import { describeService, detectServiceTypes } from './serviceDetails';
 import {
   detectDistanceUnit,
   detectFuelUnit,
@@ -24,6 +24,7 @@ import { isWrittenDate } from '../parsing/dateColumn';
 import { hasNonZeroDigit } from '../parsing/numberColumn';
 
 type Columns = ColumnMatching['columns'];
+type TextGetter = (field: ColumnField) => string;
 
 const MIN_KNOWN_HEADER_COUNT = 2;
 const FUEL_CATEGORY_PATTERN =
@@ -77,39 +78,61 @@ export function detectHeaderUnits(table: CsvTable, columns: Columns): SourceUnit
   };
 }
 
-function describeRow(row: CsvRow, columns: Columns): RowDetails {
-  function getText(field: ColumnField): string {
-    return getCell(row, columns[field]);
-  }
+function describeFuelRow(getText: TextGetter): RowDetails {
+  // In a "Partial" column, "yes" means partial and so does the word itself.
+  const isPartial = isMarked(getText('partialTank')) && !/^full/i.test(getText('partialTank'));
+  return {
+    kind: 'fuel',
+    fullTank:
+      isFullTank(getText('fullTank')) && !isPartial && !/^partial/i.test(getText('category')),
+    missedPrevious: isMarked(getText('missedPrevious')),
+    note: joinTexts([getText('shop'), getText('title'), getText('note')]),
+  };
+}
 
-  const texts = {
+function describeServiceRow(getText: TextGetter): RowDetails {
+  return describeService({
     title: getText('title'),
     category: getText('category'),
     shop: getText('shop'),
     notes: getText('note'),
-  };
-  const label = normalizeText(texts.category || texts.title);
-  const hasFuelColumns = (columns.volume ?? columns.pricePerUnit) !== undefined;
-  const hasFuelAmount = hasNonZeroDigit(getText('volume') + getText('pricePerUnit'));
-  if (hasFuelAmount || FUEL_CATEGORY_PATTERN.test(label) || (hasFuelColumns && label === '')) {
-    const isPartial = isMarked(getText('partialTank')) && !/^full/i.test(getText('partialTank'));
-    return {
-      kind: 'fuel',
-      fullTank: isFullTank(getText('fullTank')) && !isPartial && !label.startsWith('partial'),
-      missedPrevious: isMarked(getText('missedPrevious')),
-      note: joinTexts([texts.shop, texts.title, texts.notes]),
-    };
-  }
-  if (/^(purchase|bought|sale|sold)$/.test(label)) return describeSkippedRow(SKIP_REASONS.purchase);
-  if (/^(income|refund)$/.test(label)) return describeSkippedRow(SKIP_REASONS.income);
-  if (label === 'trip') return describeSkippedRow(SKIP_REASONS.trip);
-  return label === '' && columns.totalCost === undefined
-    ? { kind: 'odometer' }
-    : describeService(texts);
+  });
 }
 
-export function describeSpreadsheet(table: CsvTable, columns: Columns): TableDescription {
-  return {
+/** Describes a row that has no amount of fuel, no title and no category. */
+function describeUnlabeledRow(getText: TextGetter, columns: Columns): RowDetails {
+  // The pipeline reports what such a fill-up lacks, and keeps it out of the economy.
+  if (!/^[-0.,]*$/.test(getText('volume'))) return describeFuelRow(getText);
+  if (detectServiceTypes(getText('note')).length > 0) {
+    return describeService({ title: getText('note'), shop: getText('shop') });
+  }
+  if ((columns.volume ?? columns.pricePerUnit) === undefined) {
+    return columns.totalCost === undefined ? { kind: 'odometer' } : describeServiceRow(getText);
+  }
+  return hasNonZeroDigit(getText('totalCost'))
+    ? describeFuelRow(getText)
+    : describeSkippedRow('The row has no volume or cost.');
+}
+
+function describeRow(row: CsvRow, columns: Columns): RowDetails {
+  const getText: TextGetter = (field) => getCell(row, columns[field]);
+  if (hasNonZeroDigit(getText('volume') + getText('pricePerUnit'))) return describeFuelRow(getText);
+
+  const label = normalizeText(getText('category') || getText('title'));
+  if (label === '') return describeUnlabeledRow(getText, columns);
+  if (FUEL_CATEGORY_PATTERN.test(label)) return describeFuelRow(getText);
+  if (/^(purchase|bought|sale|sold)$/.test(label)) return describeSkippedRow(SKIP_REASONS.purchase);
+  if (/^(income|refund)$/.test(label)) return describeSkippedRow(SKIP_REASONS.income);
+  return label === 'trip' ? describeSkippedRow(SKIP_REASONS.trip) : describeServiceRow(getText);
+}
+
+function hasAmount(row: CsvRow, columnIndex: number | undefined): boolean {
+  return hasNonZeroDigit(getCell(row, columnIndex));
+}
+
+/** With a column of service costs, one row can hold both a fill-up and a service. */
+export function describeSpreadsheet(table: CsvTable, columns: Columns): TableDescription[] {
+  const description: TableDescription = {
     table,
     columns,
     isPriceInHundredths: HUNDREDTHS_HEADER_PATTERN.test(
@@ -122,4 +145,21 @@ export function describeSpreadsheet(table: CsvTable, columns: Columns): TableDes
     }),
     describeRow: (row) => describeRow(row, columns),
   };
+  if (columns.serviceCost === undefined) return [description];
+
+  const serviceRows = table.rows.filter((row) => hasAmount(row, columns.serviceCost));
+  const otherRows = table.rows.filter(
+    (row) =>
+      !hasAmount(row, columns.serviceCost) ||
+      hasAmount(row, columns.volume ?? columns.pricePerUnit),
+  );
+  return [
+    { ...description, table: new CsvTable(table.headers, otherRows) },
+    {
+      ...description,
+      table: new CsvTable(table.headers, serviceRows),
+      columns: { ...columns, totalCost: columns.serviceCost },
+      describeRow: (row) => describeServiceRow((field) => getCell(row, columns[field])),
+    },
+  ];
 }

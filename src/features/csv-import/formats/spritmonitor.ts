@@ -91,7 +91,8 @@ function describeCosts(table: CsvTable): TableDescription {
       if (/refund|erstattung|\b(ghg|thg)\b/.test(words)) {
         return describeSkippedRow(SKIP_REASONS.income);
       }
-      return describeService({ category, notes: getNote(row) });
+      const title = table.getText(row, 'bezeichnung', 'title');
+      return describeService({ title, category, notes: getNote(row) });
     },
   };
 }

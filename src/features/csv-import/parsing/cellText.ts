@@ -36,7 +36,7 @@ const YES_PATTERN =
 const NO_PATTERN =
   /^(0|n|no|false|nein|falsch|nee|onwaar|nej|nei|nao|falso|non|faux|nie|ne|nu|nem|hayır|ei|tidak|нет|ні|否|いいえ)$/;
 const FULL_PATTERN = /^(f$|full|filled|voll|plein|pieno|lleno|cheio)/;
-const PARTIAL_PATTERN = /^(p$|par[tcz]|teil|half|not full)/;
+const PARTIAL_PATTERN = /^(p$|par[tcz]|teil|half|not ?full)/;
 
 /** Returns null when `text` is not a known word for yes or no. */
 export function parseFlag(text: string): boolean | null {

@@ -20,6 +20,10 @@ const HUNDREDTHS_SUFFIX_PATTERN = /^ ?(p|c|ct|¢)(\/|$)/;
 
 type NumberParts = { digits: string; multiplier: number; isInHundredths?: boolean };
 
+export function isPlaceholder(text: string): boolean {
+  return text.length <= MAX_NUMBER_LENGTH && PLACEHOLDER_PATTERN.test(text);
+}
+
 function splitNumber(text: string): NumberParts | null {
   if (text.length > MAX_NUMBER_LENGTH) return null;
   if (/^[\d.,]+$/.test(text)) return { digits: text, multiplier: 1 };
@@ -63,8 +67,7 @@ export function createNumberParser(
   return (text, isInHundredths) => {
     if (!isInHundredths && /^\d+$/.test(text)) return Number(text);
     const parts = splitNumber(text);
-    if (!parts)
-      return text.length <= MAX_NUMBER_LENGTH && PLACEHOLDER_PATTERN.test(text) ? null : NaN;
+    if (!parts) return isPlaceholder(text) ? null : NaN;
     const value = decimalMark
       ? parseNumberWithMark(parts.digits, decimalMark)
       : parseNumber(parts.digits, kind, groupingSeparator);

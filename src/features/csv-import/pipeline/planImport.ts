@@ -4,7 +4,8 @@ import { canConvertVolume } from '@/src/domain/units';
 
 import { getStoredFuelUnit, type RecordUnits } from './convertRecord';
 import { type PlannedRecords, planRecords } from './planRecords';
-import type { ImportSource, SkippedRow, SourceVehicle } from './readSource';
+import type { ImportSource } from './readSource';
+import type { SkippedRow, SourceVehicle } from './SourceCollector';
 import { buildNewVehicle, findMatchingVehicle } from './targetVehicle';
 import type { SourceUnits } from '../formats/ImportFormat';
 import { findMostFrequent } from '../parsing/findMostFrequent';

@@ -2,7 +2,7 @@ import { compareEntries, getRecordCost, type LogRecord } from '@/src/domain/logR
 import type { VehicleUnits } from '@/src/domain/units';
 
 import { convertRecord, hasOverlongNotes, type RecordUnits } from './convertRecord';
-import type { SkippedRow, SourceRecord } from './readSource';
+import type { SkippedRow, SourceRecord } from './SourceCollector';
 
 export type PlannedRecords = {
   /** The records to add, oldest first, in the vehicle's units and with provisional ids. */

@@ -25,7 +25,7 @@ export function findOpenQuestions(
   if (plan.openUnits.distanceUnit === null) {
     questions.distanceUnit = 'Which unit are the distances in?';
   }
-  if (plan.openUnits.fuelUnit === null) questions.fuelUnit = 'Which unit is the fuel measured in?';
+  if (plan.openUnits.fuelUnit === null) questions.fuelUnit = 'Which unit is the fuel in?';
   return questions;
 }
 

@@ -8,7 +8,7 @@ import { type CsvRow, parseCsvRows } from '../parsing/csvRows';
 /** `name` is the path inside a ZIP archive, and '' for a plain file. */
 export type CsvFile = { name: string; rows: CsvRow[] };
 
-const SAVE_AS_ADVICE = 'Open it in your spreadsheet app and save it as “CSV UTF-8”.';
+const SAVE_AS_ADVICE = 'Save it as “CSV UTF-8” in your spreadsheet app, then try again.';
 const BACKUP_MESSAGE =
   'This is not a CSV file. For a Brimlog backup, use “Import a backup” in Settings.';
 /** Excel, OpenDocument and Numbers workbooks are ZIP archives with these entries. */

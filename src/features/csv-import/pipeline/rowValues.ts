@@ -14,7 +14,7 @@ import { createNumberParser, detectDecimalMark, type NumberParser } from '../par
 /** What the phone contributes to reading a file. */
 export type ImportEnvironment = { today: LocalDate; groupingSeparator: string };
 
-type ValueReader = (row: CsvRow, kind: RecordKind) => RowValues | RowFailure;
+export type ValueReader = (row: CsvRow, kind: RecordKind) => RowValues | RowFailure;
 
 const MAX_QUOTED_LENGTH = 24;
 

@@ -3,7 +3,7 @@ import { getRecordCost, type LogRecord } from '@/src/domain/logRecords';
 import type { VehicleUnits } from '@/src/domain/units';
 
 import { PENDING_IDENTITY } from './buildRecord';
-import type { SourceVehicle } from './readSource';
+import type { SourceVehicle } from './SourceCollector';
 import type { VehicleDetails } from '../formats/ImportFormat';
 import { normalizeText, truncateText } from '../parsing/cellText';
 

@@ -8,14 +8,17 @@ import { ScreenLayout } from '@/src/components/common/ScreenLayout';
 import { useFormatter } from '@/src/hooks/useFormatter';
 
 import { joinTexts, truncateText } from '../parsing/cellText';
-import type { SkippedRow } from '../pipeline/readSource';
+import type { SkippedRow } from '../pipeline/SourceCollector';
 
 type Props = { skippedRows: SkippedRow[] };
 
 const MAX_EXCERPT_LENGTH = 120;
 
 function renderRow({ item: { fileName, row, reason } }: { item: SkippedRow }): ReactElement {
-  const excerpt = joinTexts(row.cells.map((cell) => cell.trim())).replace(/\s+/g, ' ');
+  const excerpt = row.cells
+    .filter((cell) => cell.trim())
+    .join(' · ')
+    .replace(/\s+/g, ' ');
   return (
     <View accessible className="gap-0.5 border-b border-border bg-surface px-4 py-3">
       <AppText variant="caption" weight="semibold" color="primary">
