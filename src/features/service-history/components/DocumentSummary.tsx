@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { useFormatter } from '@/src/hooks/useFormatter';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 
 import type { ServiceHistory } from '../serviceHistory';
 import { DocumentIllustration } from './DocumentIllustration';
@@ -18,10 +19,11 @@ function describeDocument({ services, options }: ServiceHistory): string {
 
 export function DocumentSummary({ history }: Props): ReactElement {
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const serviceCount = history.services.length;
   return (
     <View className="m-4 mb-2 flex-row items-center gap-4 rounded-xl bg-primary-subtle p-4">
-      <DocumentIllustration />
+      {!isLargeText && <DocumentIllustration />}
       <View accessible className="flex-1 gap-1">
         <AppText variant="title">
           {serviceCount > 0 ? formatter.formatCount(serviceCount, 'service') : 'No services'}

@@ -37,6 +37,8 @@ export function BarChart({
   const [width, setWidth] = useState(0);
   const axis = calculateCostAxis(bars);
   const columnWidth = width / bars.length;
+  // A week's label is wider than its column, so the highlight ends above it.
+  const highlightBottomClass = period === 'week' ? 'bottom-6' : 'bottom-0';
 
   const scrubGesture = createScrubGesture((x) => {
     const bar = bars[Math.floor(x / columnWidth)];
@@ -51,7 +53,7 @@ export function BarChart({
     >
       {selectedBar && (
         <View
-          className="absolute bottom-0 top-0 rounded-md bg-primary-subtle"
+          className={`absolute top-0 rounded-md bg-primary-subtle ${highlightBottomClass}`}
           style={{ left: bars.indexOf(selectedBar) * columnWidth, width: columnWidth }}
         />
       )}
