@@ -73,7 +73,7 @@ it('imports only after the units and the date order are answered', async () => {
   expect(screen.getByRole('button', { name: 'Answer 3 questions first' })).toBeDisabled();
 
   await pressControl('radio', 'mi');
-  await pressControl('radio', 'L');
+  await pressControl('radio', 'Litres');
   await pressControl('radio', 'Month first');
   await pressButton('Import 1 record');
 

@@ -60,3 +60,9 @@ it('calculates economy from the stored fill-up before the new one', async () => 
   const { vehicles } = await previewImport(lines, US_UNITS, STORED_RECORDS);
   expect(vehicles[0].averageEconomy).toBe(30);
 });
+
+it('orders fill-ups with one date and odometer from the older end of the file', async () => {
+  const lines = [HEADER, '2024-03-15,42300,1,3', '2024-03-15,42300,9,30', STORED_ROW];
+  const { fuelEntries } = await previewImport(lines, US_UNITS);
+  expect(fuelEntries.map((entry) => entry.volume)).toEqual([10, 9, 1]);
+});

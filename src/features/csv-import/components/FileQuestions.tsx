@@ -17,7 +17,7 @@ type Props = { session: ImportSession; onOpenColumns(): void };
 const DISTANCE_OPTIONS = DISTANCE_UNITS.map((unit) => ({ value: unit, label: unit }));
 const FUEL_OPTIONS: { value: SourceFuelUnit; label: string }[] = [
   { value: 'gal', label: 'US gal' },
-  { value: 'L', label: 'L' },
+  { value: 'L', label: 'Litres' },
   { value: 'ukGal', label: 'UK gal' },
   { value: 'kWh', label: 'kWh' },
 ];

@@ -12,7 +12,8 @@ import type { VehiclePlanSummary } from '../pipeline/summarizePlan';
 
 type Props = {
   vehicleSummary: VehiclePlanSummary;
-  isOnlyVehicle: boolean;
+  /** Starts at 1. Null when the file has one vehicle. */
+  vehicleNumber: number | null;
   /** True while a question about the file is open, so that units and economy are not final. */
   isProvisional: boolean;
   onChange(target: VehicleTarget): void;
@@ -27,7 +28,7 @@ function formatVehicleDetails({ distanceUnit, fuelUnit, archived }: Vehicle): st
 
 export function TargetVehicleRow({
   vehicleSummary,
-  isOnlyVehicle,
+  vehicleNumber,
   isProvisional,
   onChange,
 }: Props): ReactElement {
@@ -73,9 +74,9 @@ export function TargetVehicleRow({
     else if (vehicleId !== null) onChange({ kind: 'stored', vehicleId });
   }
 
-  const isNameInLabel = !isOnlyVehicle && vehicle.name === sourceName;
-  const newVehicleText = isNameInLabel ? 'New vehicle' : `New: ${vehicle.name}`;
+  const isOnlyVehicle = vehicleNumber === null;
   const hints: string[] = [];
+  if (sourceName && sourceName !== vehicle.name) hints.push(`“${sourceName}” in the file`);
   if (!isOnlyVehicle) hints.push(formatter.formatCount(records.length, 'record'));
   if (!isOnlyVehicle && !isProvisional && averageEconomy !== null) {
     hints.push(formatter.formatEconomy(averageEconomy, vehicle));
@@ -86,8 +87,8 @@ export function TargetVehicleRow({
 
   return (
     <PickerRow
-      label={isOnlyVehicle ? 'Vehicle' : sourceName || 'No name'}
-      value={isNewVehicle ? newVehicleText : vehicle.name}
+      label={isOnlyVehicle ? 'Vehicle' : `Vehicle ${vehicleNumber}`}
+      value={isNewVehicle ? `New: ${vehicle.name}` : vehicle.name}
       hint={joinTexts(hints) || undefined}
       onPress={compatibleVehicles.length > 0 ? chooseTarget : nameNewVehicle}
     />

@@ -37,6 +37,14 @@ function createDuplicateMatcher(
   };
 }
 
+/** Records with the same date and odometer keep the file's order, read from its older end. */
+function sortOldestFirst(records: LogRecord[]): void {
+  const [first] = records;
+  const last = records.findLast(({ kind }) => kind === first?.kind);
+  if (first && last && compareEntries(first.entry, last.entry) > 0) records.reverse();
+  records.sort((left, right) => compareEntries(left.entry, right.entry));
+}
+
 /** Converts one vehicle's records and drops the stored ones. `defaultUnits` fill unstated units. */
 export function planRecords(
   sourceRecords: readonly SourceRecord[],
@@ -70,6 +78,6 @@ export function planRecords(
       if (hasOverlongNotes(record)) plan.truncatedNoteCount += 1;
     }
   }
-  plan.records.sort((left, right) => compareEntries(left.entry, right.entry));
+  sortOldestFirst(plan.records);
   return plan;
 }

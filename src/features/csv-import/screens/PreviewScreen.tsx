@@ -43,11 +43,11 @@ export function PreviewScreen({
       </View>
       <FileQuestions session={session} onOpenColumns={onOpenColumns} />
       {summary.vehicles.length > 0 && <SectionHeading title="Import into" />}
-      {summary.vehicles.map((vehicleSummary) => (
+      {summary.vehicles.map((vehicleSummary, index) => (
         <TargetVehicleRow
           key={vehicleSummary.source.key}
           vehicleSummary={vehicleSummary}
-          isOnlyVehicle={summary.vehicles.length === 1}
+          vehicleNumber={summary.vehicles.length > 1 ? index + 1 : null}
           isProvisional={questionCount > 0}
           onChange={(target) => session.setTarget(vehicleSummary.source.key, target)}
         />
