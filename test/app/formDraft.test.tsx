@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { renderVehicleHome } from '../support/appFlows';
 import { createFuelEntry } from '../support/factories';
@@ -98,4 +99,39 @@ it('keeps no draft once the picker has returned', async () => {
   const { repository } = await renderServiceForm();
   await pressButton('Add photo from camera');
   expect(await repository.getLocalState('formDraft')).toBeNull();
+});
+
+describe('after Open settings', () => {
+  async function openSettingsFromForm() {
+    AppState.addEventListener.mockClear();
+    const app = await renderServiceForm();
+    await addPhotos(app.adapters);
+    app.adapters.photoPicker.pickPhotos.mockResolvedValueOnce({ status: 'denied' });
+    await pressButton('Add photo from camera');
+    await pressButton(/Open settings$/);
+    return app;
+  }
+
+  it('restores the form when the app was ended', async () => {
+    const { adapters, relaunchApp } = await openSettingsFromForm();
+    await relaunchApp();
+    await advanceTime();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oil and filter');
+    expect(getDisplayedImageContents(adapters)).toEqual(['receipt']);
+  });
+
+  it('clears the draft when the app returns to the foreground', async () => {
+    const { repository } = await openSettingsFromForm();
+    await act(async () => {
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+    });
+    expect(await repository.getLocalState('formDraft')).toBeNull();
+  });
+
+  it('clears the draft when the form is discarded', async () => {
+    const { repository } = await openSettingsFromForm();
+    await pressButton('Close');
+    await pressButton('Discard');
+    expect(await repository.getLocalState('formDraft')).toBeNull();
+  });
 });

@@ -1,4 +1,7 @@
-/** Android can end the app while the camera is open, so a form is stored for that duration. */
+/**
+ * Android can end the app while the camera is open, and iOS ends it when a permission changes in
+ * the system settings. A form is stored as a draft before either opens.
+ */
 import { z } from 'zod';
 
 import type { Repository } from '@/src/database/Repository';
@@ -35,6 +38,10 @@ export function clearFormDraft(repository: Repository): Promise<void> {
   return repository.setLocalState('formDraft', null);
 }
 
+export async function readFormDraft(repository: Repository): Promise<FormDraft | null> {
+  return formDraftSchema.nullable().parse(await repository.getLocalState('formDraft'));
+}
+
 /** Returns the stored draft once, with the picker's pending result. Never rejects. */
 export async function restoreFormDraft(
   repository: Repository,
@@ -43,7 +50,7 @@ export async function restoreFormDraft(
   let draft: FormDraft | null = null;
   let pendingImages: ImageFile[] = [];
   try {
-    draft = formDraftSchema.nullable().parse(await repository.getLocalState('formDraft'));
+    draft = await readFormDraft(repository);
     if (!draft) return null;
     await clearFormDraft(repository);
     pendingImages = await photoPicker.getPendingPhotos();

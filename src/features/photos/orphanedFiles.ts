@@ -1,18 +1,30 @@
 import type { Repository } from '@/src/database/Repository';
 import { type FileStore, STORAGE_DIRECTORIES } from '@/src/device/DeviceAdapters';
+import type { PhotoAttachment } from '@/src/domain/entities';
 
-import type { RestoredForm } from './formDraft';
+import { readFormDraft, type RestoredForm } from './formDraft';
 import { deletePhotoFiles, deleteUnreferencedFiles, getPhotoFileName } from './photoFiles';
 
-/** Deletes the files of those `photoIds` that have no row. */
+async function getReferencedPhotoIds(
+  repository: Repository,
+  draftPhotos: readonly PhotoAttachment[] = [],
+): Promise<string[]> {
+  return [...(await repository.getPhotoIds()), ...draftPhotos.map((photo) => photo.id)];
+}
+
+/**
+ * Deletes the files of those `photoIds` that neither a row nor the draft refers to. A form unmounts
+ * with a stored draft when Android destroys the activity and keeps the process.
+ */
 export async function deleteUnsavedPhotoFiles(
   repository: Repository,
   fileStore: FileStore,
   photoIds: readonly string[],
 ): Promise<void> {
   if (photoIds.length === 0) return;
-  const savedIds = await repository.getPhotoIds();
-  const unsavedIds = photoIds.filter((photoId) => !savedIds.includes(photoId));
+  const draft = await readFormDraft(repository);
+  const referencedIds = await getReferencedPhotoIds(repository, draft?.photos);
+  const unsavedIds = photoIds.filter((photoId) => !referencedIds.includes(photoId));
   await deletePhotoFiles(fileStore, unsavedIds);
 }
 
@@ -25,8 +37,7 @@ export async function deleteOrphanedFiles(
   fileStore: FileStore,
   restoredForm: RestoredForm | null,
 ): Promise<void> {
-  const draftPhotoIds = restoredForm?.photos.map((photo) => photo.id) ?? [];
-  const photoIds = [...(await repository.getPhotoIds()), ...draftPhotoIds];
+  const photoIds = await getReferencedPhotoIds(repository, restoredForm?.photos);
   const photoFileNames = new Set(photoIds.map(getPhotoFileName));
   const pendingFileNames = new Set(
     restoredForm?.pendingImages.map((image) => image.uri.split('/').at(-1)),

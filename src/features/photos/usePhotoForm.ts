@@ -1,5 +1,4 @@
-import { type RouteProp, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
@@ -9,14 +8,12 @@ import { LIMITS, type PhotoAttachment } from '@/src/domain/entities';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useGuardedForm } from '@/src/hooks/useGuardedForm';
 import { useRootNavigation } from '@/src/navigation/routes';
-import { useAdapters, useRepository } from '@/src/providers/ServicesProvider';
-import { useSelectedVehicleStore } from '@/src/stores/selectedVehicleStore';
+import { useAdapters } from '@/src/providers/ServicesProvider';
 
 import type { PhotoSectionProps } from './components/PhotoSection';
-import { clearFormDraft, type RestoredForm, saveFormDraft } from './formDraft';
+import { useFormDraft } from './useFormDraft';
 import { usePhotoList } from './usePhotoList';
 
-type FormRoute = RouteProp<Record<string, { restoredForm?: RestoredForm } | undefined>>;
 type Options = { storedPhotos: PhotoAttachment[] | undefined; maxCount?: number };
 type SaveOutput<Output> = (output: Output, photos: PhotoAttachment[]) => Promise<void>;
 
@@ -28,20 +25,17 @@ type PhotoForm<Values extends FieldValues, Output> = {
   finishForm(): void;
 };
 
-/** A guarded form with photos, which is restored if the app is ended while a picker is open. */
+/** A guarded form with photos, which is restored if the system ends the app; see formDraft.ts. */
 export function usePhotoForm<Values extends FieldValues, Output>(
   schema: z.ZodType<Output, Values>,
   defaultValues: DefaultValues<Values>,
   { storedPhotos = [], maxCount = LIMITS.photosPerRecord }: Options,
 ): PhotoForm<Values, Output> {
   const navigation = useRootNavigation();
-  const repository = useRepository();
-  const { photoPicker } = useAdapters();
+  const { photoPicker, openSystemSettings } = useAdapters();
   const { runAction } = useExclusiveAction();
-  const vehicleId = useSelectedVehicleStore((state) => state.vehicleId);
-  const restoredForm = useRoute<FormRoute>().params?.restoredForm;
+  const { restoredForm, saveDraft, clearDraft } = useFormDraft();
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
-  const hasDraftRef = useRef(false);
 
   const { photos, pendingCount, addImages, removePhoto, waitForPhotos } = usePhotoList(
     restoredForm?.photos ?? storedPhotos,
@@ -61,15 +55,8 @@ export function usePhotoForm<Values extends FieldValues, Output>(
   });
   useEffect(() => applyRestoredForm(), []);
 
-  async function clearDraft(): Promise<void> {
-    if (hasDraftRef.current) await clearFormDraft(repository);
-    hasDraftRef.current = false;
-  }
-
   async function pickImages(source: PhotoSource): Promise<ImageFile[]> {
-    const { routes } = navigation.getState();
-    await saveFormDraft(repository, { vehicleId, routes, values: form.getValues(), photos });
-    hasDraftRef.current = true;
+    await saveDraft('picker', { values: form.getValues(), photos });
     const result = await photoPicker.pickPhotos(source, maxCount - photos.length);
     setDeniedSource(result.status === 'denied' ? source : null);
     return result.status === 'picked' ? result.images : [];
@@ -81,6 +68,13 @@ export function usePhotoForm<Values extends FieldValues, Output>(
       await addImages(() => pickImages(source));
       await clearDraft();
     });
+  }
+
+  function openSettings(): Promise<void> {
+    return runAction(async () => {
+      await saveDraft('settings', { values: form.getValues(), photos });
+      await openSystemSettings();
+    }, 'Could not open settings');
   }
 
   function submitForm(saveOutput: SaveOutput<Output>): Promise<void> {
@@ -103,6 +97,7 @@ export function usePhotoForm<Values extends FieldValues, Output>(
       deniedSource,
       onAdd: addPhotos,
       onRemove: removePhoto,
+      onOpenSettings: openSettings,
     },
   };
 }

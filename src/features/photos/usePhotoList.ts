@@ -39,7 +39,6 @@ export function usePhotoList(initialPhotos: PhotoAttachment[], maxCount: number)
 
   useEffect(() => {
     async function deleteUnsavedFiles(): Promise<void> {
-      // Never settles when Android destroys the activity under a picker, so a draft keeps its files.
       await pendingImportRef.current;
       await deleteUnsavedPhotoFiles(repository, adapters.fileStore, trackedIdsRef.current);
     }

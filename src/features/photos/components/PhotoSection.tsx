@@ -5,8 +5,6 @@ import { Notice } from '@/src/components/common/Notice';
 import { SectionHeading } from '@/src/components/common/SectionHeading';
 import type { PhotoSource } from '@/src/device/DeviceAdapters';
 import type { PhotoAttachment } from '@/src/domain/entities';
-import { runWithErrorToast } from '@/src/lib/runWithErrorToast';
-import { useAdapters } from '@/src/providers/ServicesProvider';
 
 import { PhotoThumbnail, ProgressTile, TileButton, TileCaption, TileGrid } from './PhotoTiles';
 
@@ -17,6 +15,7 @@ export type PhotoSectionProps = {
   deniedSource: PhotoSource | null;
   onAdd(source: PhotoSource): void;
   onRemove(photoId: string): void;
+  onOpenSettings(): void;
 };
 
 const SOURCE_TILES = [
@@ -42,12 +41,9 @@ export function PhotoSection({
   deniedSource,
   onAdd,
   onRemove,
+  onOpenSettings,
 }: PhotoSectionProps): ReactElement {
-  const { openSystemSettings } = useAdapters();
-  const settingsAction = {
-    label: 'Open settings',
-    onPress: () => runWithErrorToast(openSystemSettings, 'Could not open settings'),
-  };
+  const settingsAction = { label: 'Open settings', onPress: onOpenSettings };
 
   useEffect(() => {
     if (!deniedSource) return;
