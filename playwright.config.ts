@@ -19,5 +19,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromiumPath() },
   },
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
+  ],
   webServer: { command: 'npm run serve:preview', url: PREVIEW_URL },
 });

@@ -41,3 +41,7 @@ export async function chooseFiles(page, buttonName, files) {
   ]);
   await fileChooser.setFiles(files);
 }
+
+export function scrollToText(page, text) {
+  return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
+}
