@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { isZipArchive, readZipEntries } from '@/src/lib/zip/readZip';
 import { writeZipArchive } from '@/src/lib/zip/writeZip';
 
@@ -33,6 +35,32 @@ test('reads deflated entries', async () => {
 
   expect(archive.length).toBeLessThan(text.length / 10);
   expect(String((await extractZipArchive(archive))['log.csv'])).toBe(text);
+});
+
+describe('a deflated entry of many blocks', () => {
+  const content = Array.from({ length: 5000 }, (_, index) => {
+    const date = new Date(index * 86_400_000);
+    const id = createHash('sha1').update(String(index)).digest('hex');
+    return JSON.stringify({
+      id,
+      date,
+      odometer: index * 311,
+      fullTank: true,
+      missedPrevious: false,
+    });
+  }).join();
+
+  test('is read intact where a match crosses the wrap of the window', async () => {
+    const files = await extractZipArchive(await createZipArchive({ 'log.json': content }));
+    expect(files['log.json'].equals(Buffer.from(content))).toBe(true);
+  });
+
+  test('is rejected when its first block is marked as the final one', async () => {
+    const archive = Buffer.from(await createZipArchive({ 'log.json': content }));
+    // The data follows the 30-byte local header, the path and the extra field.
+    archive[30 + archive.readUInt16LE(26) + archive.readUInt16LE(28)] |= 1;
+    await expect(extractZipArchive(archive)).rejects.toThrow(DAMAGED_MESSAGE);
+  });
 });
 
 test('omits directories and macOS metadata', async () => {
