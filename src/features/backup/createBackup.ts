@@ -6,6 +6,7 @@ import {
   getDueOdometer,
 } from '@/src/features/export/exportRecords';
 import { getPhotoUri } from '@/src/features/photos/photoFiles';
+import { type ProgressCallback, yieldToEventLoop } from '@/src/lib/progress';
 import { writeZipArchive } from '@/src/lib/zip/writeZip';
 
 import { assertWithinLimit } from './backupErrors';
@@ -16,7 +17,6 @@ import {
   countRecords,
   getPhotoArchivePath,
 } from './backupFormat';
-import { type ProgressCallback, yieldToEventLoop } from './progress';
 
 /** Reads one vehicle, or all of them when `vehicleId` is null. */
 export async function createBackup(

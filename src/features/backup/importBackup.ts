@@ -2,9 +2,9 @@ import type { Repository } from '@/src/database/Repository';
 import type { DeviceAdapters } from '@/src/device/DeviceAdapters';
 import { deleteUnreferencedFiles } from '@/src/features/photos/photoFiles';
 import { logError } from '@/src/lib/logError';
+import { type ProgressCallback, yieldToEventLoop } from '@/src/lib/progress';
 
 import { dismissBackupPrompt, markBackedUp } from './backupStatus';
-import { type ProgressCallback, yieldToEventLoop } from './progress';
 import { applyRestorePlan, hasChanges, planRestore, type RestorePlan } from './restoreBackup';
 
 type ImportCallbacks = {

@@ -2,11 +2,11 @@ import type { Repository } from '@/src/database/Repository';
 import type { FileStore } from '@/src/device/DeviceAdapters';
 import { deletePhotoFiles, getPhotoFileName, getPhotoUri } from '@/src/features/photos/photoFiles';
 import { openByteSource } from '@/src/lib/byteSource';
+import { type ProgressCallback, yieldToEventLoop } from '@/src/lib/progress';
 import type { ZipEntry } from '@/src/lib/zip/readZip';
 
 import { type Backup, countRecords } from './backupFormat';
 import { buildMergePlan, type MergePlan } from './mergePlan';
-import { type ProgressCallback, yieldToEventLoop } from './progress';
 import { readBackupFile } from './readBackupFile';
 
 type PhotoFile = { photoId: string; entry: ZipEntry };

@@ -1,8 +1,8 @@
 import type { DeviceAdapters } from '@/src/device/DeviceAdapters';
 import type { Photo } from '@/src/domain/entities';
-import type { ProgressCallback } from '@/src/features/backup/progress';
 import { getPhotoUri } from '@/src/features/photos/photoFiles';
 import { logError } from '@/src/lib/logError';
+import type { ProgressCallback } from '@/src/lib/progress';
 
 import { MAX_RECEIPT_COUNT, type Receipt, type ServiceHistory } from './serviceHistory';
 

@@ -1,7 +1,7 @@
 import type { DeviceAdapters } from '@/src/device/DeviceAdapters';
-import type { ProgressCallback } from '@/src/features/backup/progress';
 import { shareExportFile } from '@/src/features/export/shareExportFile';
 import type { Formatter } from '@/src/lib/formatter';
+import type { ProgressCallback } from '@/src/lib/progress';
 
 import { renderDocument } from './document/renderDocument';
 import { embedPhotos } from './embedPhotos';

@@ -3,22 +3,22 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { Button } from '@/src/components/common/Button';
+import { CancelableProgress } from '@/src/components/common/CancelableProgress';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
+import { type Step, StepList } from '@/src/components/common/StepList';
+import { useCancelableAction } from '@/src/hooks/useCancelableAction';
 import { playSaveHaptic } from '@/src/lib/haptics';
+import type { ProgressCallback } from '@/src/lib/progress';
 import { showSuccessToast } from '@/src/lib/toasts';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 import type { RootScreenProps } from '@/src/navigation/routes';
 import { useOpenDialog } from '@/src/providers/DialogProvider';
 import { useAdapters, useRepository } from '@/src/providers/ServicesProvider';
 
-import { CancelableProgress } from '../components/CancelableProgress';
 import { ImportConfirmationDialog } from '../components/ImportConfirmationDialog';
-import { type Step, StepList } from '../components/StepList';
 import { importBackup } from '../importBackup';
-import type { ProgressCallback } from '../progress';
 import type { RestorePlan } from '../restoreBackup';
-import { useCancelableAction } from '../useCancelableAction';
 
 const REJECTION_TITLE = 'File is not a valid backup';
 

@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/common/Button';
+import { CancelableProgress } from '@/src/components/common/CancelableProgress';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
+import { type Step, StepList } from '@/src/components/common/StepList';
 import { GarageRecordsBoundary } from '@/src/features/export/components/GarageRecordsBoundary';
 import { EXPORT_FAILED_MESSAGE, shareExportFile } from '@/src/features/export/shareExportFile';
+import { useCancelableAction } from '@/src/hooks/useCancelableAction';
 import { useDialogs } from '@/src/hooks/useDialogs';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import type { Formatter } from '@/src/lib/formatter';
+import type { ProgressCallback } from '@/src/lib/progress';
 import { showSuccessToast } from '@/src/lib/toasts';
 import { useAdapters, useRepository } from '@/src/providers/ServicesProvider';
 import { useToday } from '@/src/providers/TodayProvider';
 
 import { countRecords, ENTRY_LIST_NAMES } from '../backupFormat';
 import { type BackupStatus, markBackedUp } from '../backupStatus';
-import { CancelableProgress } from '../components/CancelableProgress';
 import { CountRow } from '../components/CountRow';
-import { type Step, StepList } from '../components/StepList';
 import { createBackup, writeBackupArchive } from '../createBackup';
-import type { ProgressCallback } from '../progress';
 import { useBackupStatus } from '../useBackupStatus';
-import { useCancelableAction } from '../useCancelableAction';
 
 const TITLE = 'Back up with photos';
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/src/components/common/Button';
-import { CancelableProgress } from '@/src/features/backup/components/CancelableProgress';
-import { type ProgressCallback, yieldToEventLoop } from '@/src/features/backup/progress';
-import { useCancelableAction } from '@/src/features/backup/useCancelableAction';
+import { CancelableProgress } from '@/src/components/common/CancelableProgress';
+import { useCancelableAction } from '@/src/hooks/useCancelableAction';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { playSaveHaptic } from '@/src/lib/haptics';
+import { type ProgressCallback, yieldToEventLoop } from '@/src/lib/progress';
 import { showSuccessToast } from '@/src/lib/toasts';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { useRepository } from '@/src/providers/ServicesProvider';

@@ -5,7 +5,7 @@ import { Badge } from '@/src/components/common/Badge';
 import { Button } from '@/src/components/common/Button';
 import { EmptyState } from '@/src/components/common/EmptyState';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
-import { type Step, StepList } from '@/src/features/backup/components/StepList';
+import { type Step, StepList } from '@/src/components/common/StepList';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 import { useAdapters, useRepository } from '@/src/providers/ServicesProvider';

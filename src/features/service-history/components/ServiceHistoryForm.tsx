@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/src/components/common/Button';
+import { CancelableProgress } from '@/src/components/common/CancelableProgress';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
 import { PickerRow } from '@/src/components/common/form/PickerRow';
 import type { Vehicle } from '@/src/domain/entities';
 import type { VehicleLog } from '@/src/domain/vehicleLog';
-import { CancelableProgress } from '@/src/features/backup/components/CancelableProgress';
-import { useCancelableAction } from '@/src/features/backup/useCancelableAction';
 import { EXPORT_FAILED_MESSAGE } from '@/src/features/export/shareExportFile';
+import { useCancelableAction } from '@/src/hooks/useCancelableAction';
 import { useDialogs } from '@/src/hooks/useDialogs';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useAdapters } from '@/src/providers/ServicesProvider';

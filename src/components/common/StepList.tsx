@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/src/components/common/AppText';
-import type { IconName } from '@/src/components/common/Icon';
-import { IconTile } from '@/src/components/common/IconTile';
-import { SectionHeading } from '@/src/components/common/SectionHeading';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { SectionHeading } from './SectionHeading';
 
 export type Step = { icon: IconName; title: string; description: string };
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
+import type { ProgressCallback } from '@/src/lib/progress';
 
-import type { ProgressCallback } from './progress';
+import { useExclusiveAction } from './useExclusiveAction';
 
 type CancelableAction = {
   isRunning: boolean;

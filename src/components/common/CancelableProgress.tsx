@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/src/components/common/AppText';
-import { Button } from '@/src/components/common/Button';
-import { ProgressBar } from '@/src/components/common/ProgressBar';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
 
 type Props = { label: string; progress: number; onCancel(): void };
 
