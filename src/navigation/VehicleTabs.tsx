@@ -12,7 +12,7 @@ import { useReminderContext } from '@/src/features/reminders/useReminderContext'
 import { StatsScreen } from '@/src/features/stats/screens/StatsScreen';
 import { VehicleHomeLayout } from '@/src/features/vehicles/components/VehicleHomeLayout';
 import { useThemeColors } from '@/src/hooks/useThemeColors';
-import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
+import { useVehicleLog, VehicleLogBoundary } from '@/src/providers/VehicleLogProvider';
 
 import type { VehicleTabParams } from './routes';
 
@@ -35,6 +35,7 @@ export function VehicleTabs(): ReactElement {
       <Tabs.Navigator
         // Back leaves the vehicle from any tab, as the header's button does.
         backBehavior="none"
+        screenLayout={({ children }) => <VehicleLogBoundary>{children}</VehicleLogBoundary>}
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: colors['text-secondary'],

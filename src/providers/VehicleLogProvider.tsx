@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactElement, type ReactNode } from 'react';
 
 import { QueryView } from '@/src/components/common/QueryView';
@@ -29,10 +30,14 @@ export function VehicleLogProvider({ children }: Props): ReactElement {
   return <QueryContext value={query}>{children}</QueryContext>;
 }
 
-/** Renders one screen once the selected vehicle's history has loaded. */
+/**
+ * Renders one screen once the selected vehicle's history has loaded. A screen without focus keeps
+ * the history that it had, so a save re-renders only what is visible.
+ */
 export function VehicleLogBoundary({ children }: Props): ReactElement {
   const query = useRequiredContext(QueryContext, 'VehicleLogProvider');
-  const vehicleLog = useRetainedValue(query.status === 'ready' ? query.data : null);
+  const isFocused = useIsFocused();
+  const vehicleLog = useRetainedValue(query.status === 'ready' ? query.data : null, !isFocused);
 
   if (vehicleLog && query.status !== 'error') {
     return <VehicleLogContext value={vehicleLog}>{children}</VehicleLogContext>;

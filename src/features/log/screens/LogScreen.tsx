@@ -1,6 +1,6 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -31,12 +31,23 @@ function useLogRows({ filter, query }: LogCriteria): LogRow[] {
   return buildLogRows(filterRecords(query ? searchRecords(searchIndex, query) : records, filter));
 }
 
-function LogContent({ savedEntryId }: { savedEntryId?: string }): ReactElement {
+export function LogScreen({ route }: Props): ReactElement {
+  const savedEntryId = route.params?.savedEntryId;
   const { records, serviceEntries } = useVehicleLog();
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
+  const [previousEntryId, setPreviousEntryId] = useState(savedEntryId);
   const listRef = useRef<FlashListRef<LogRow>>(null);
   const rows = useLogRows(criteria);
   const savedService = serviceEntries.find(({ id }) => id === savedEntryId);
+
+  // A chip, a search or the scroll position could hide the entry that was just saved.
+  if (savedEntryId !== previousEntryId) {
+    setPreviousEntryId(savedEntryId);
+    setCriteria(DEFAULT_CRITERIA);
+  }
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [savedEntryId]);
 
   function changeCriteria(nextCriteria: LogCriteria): void {
     listRef.current?.scrollToTop({ animated: false });
@@ -60,10 +71,4 @@ function LogContent({ savedEntryId }: { savedEntryId?: string }): ReactElement {
       <AddRecordPill />
     </View>
   );
-}
-
-export function LogScreen({ route }: Props): ReactElement {
-  const savedEntryId = route.params?.savedEntryId;
-  // The key resets the chip, the search and the scroll position, which could hide the new entry.
-  return <LogContent key={savedEntryId} savedEntryId={savedEntryId} />;
 }
