@@ -14,17 +14,24 @@ const INPUT_STYLE = {
 };
 
 /** A date from the calendar applies at once. A typed date applies on Enter; Escape cancels. */
-export function BrowserDatePicker({ date, maxDate, onClose }: DatePickerProps): ReactElement {
+export function BrowserDatePicker({
+  date,
+  maxDate,
+  onChange,
+  onClose,
+}: DatePickerProps): ReactElement {
   const isKeyPressed = useRef(false);
 
   function submitDate(input: HTMLInputElement): void {
-    if (input.reportValidity()) onClose(input.value);
+    if (!input.reportValidity()) return;
+    onChange(input.value);
+    onClose();
   }
 
   function handleKeyDown(event: KeyboardEvent<HTMLInputElement>): void {
     isKeyPressed.current = true;
     if (event.key === 'Enter') submitDate(event.currentTarget);
-    if (event.key === 'Escape') onClose(null);
+    if (event.key === 'Escape') onClose();
   }
 
   return (

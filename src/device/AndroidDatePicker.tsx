@@ -13,17 +13,20 @@ function dismissDialog(): void {
 }
 
 /** Shows the system date dialog while mounted. */
-export function AndroidDatePicker({ date, maxDate, onClose }: DatePickerProps): null {
+export function AndroidDatePicker({ date, maxDate, onChange, onClose }: DatePickerProps): null {
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode: 'date',
       value: parseLocalDate(date),
       maximumDate: parseLocalDate(maxDate),
-      onValueChange: (_event, selectedDate) => onClose(convertToLocalDate(selectedDate)),
-      onDismiss: () => onClose(null),
+      onValueChange: (_event, selectedDate) => {
+        onChange(convertToLocalDate(selectedDate));
+        onClose();
+      },
+      onDismiss: onClose,
       onError: (error) => {
         logError('Opening the date picker', error);
-        onClose(null);
+        onClose();
       },
     });
   });

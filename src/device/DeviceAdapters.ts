@@ -81,11 +81,12 @@ export type PdfPrinter = {
   ): Promise<string>;
 };
 
-/** The picker opens when it mounts and calls `onClose` once, with null on cancel. */
+/** The picker is open while it is mounted, and calls `onClose` when it should be unmounted. */
 export type DatePickerProps = {
   date: LocalDate;
   maxDate: LocalDate;
-  onClose(date: LocalDate | null): void;
+  onChange(date: LocalDate): void;
+  onClose(): void;
 };
 
 /** Everything that the app needs from the device. Each entry point supplies one. */

@@ -7,7 +7,8 @@ import { convertToLocalDate, parseLocalDate } from '@/src/domain/localDate';
 
 import type { DatePickerProps } from './DeviceAdapters';
 
-export function IosDatePicker({ date, maxDate, onClose }: DatePickerProps): ReactElement {
+/** Stays open until its row is pressed again, because the month and year wheel also reports changes. */
+export function IosDatePicker({ date, maxDate, onChange }: DatePickerProps): ReactElement {
   const colors = useColorScheme() === 'dark' ? THEME_COLORS.dark : THEME_COLORS.light;
   return (
     <DateTimePicker
@@ -17,7 +18,7 @@ export function IosDatePicker({ date, maxDate, onClose }: DatePickerProps): Reac
       style={{ alignSelf: 'center' }}
       value={parseLocalDate(date)}
       maximumDate={parseLocalDate(maxDate)}
-      onValueChange={(_event, selectedDate) => onClose(convertToLocalDate(selectedDate))}
+      onValueChange={(_event, selectedDate) => onChange(convertToLocalDate(selectedDate))}
     />
   );
 }

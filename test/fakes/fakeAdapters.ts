@@ -18,8 +18,12 @@ export function createFakeAdapters(overrides = {}) {
     return uri;
   }
 
-  function DatePicker({ date, maxDate, onClose }) {
-    useEffect(() => onClose(pickDate({ date, maxDate })), [date, maxDate, onClose]);
+  function DatePicker({ date, maxDate, onChange, onClose }) {
+    useEffect(() => {
+      const pickedDate = pickDate({ date, maxDate });
+      if (pickedDate !== null) onChange(pickedDate);
+      onClose();
+    }, [date, maxDate, onChange, onClose]);
     return null;
   }
 

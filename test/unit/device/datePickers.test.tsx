@@ -10,8 +10,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 }));
 
+const onChange = jest.fn();
 const onClose = jest.fn();
-const PROPS = { date: '2026-03-01', maxDate: '2026-10-24', onClose };
+const PROPS = { date: '2026-03-01', maxDate: '2026-10-24', onChange, onClose };
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -28,22 +29,39 @@ describe.each([
     });
   });
 
-  test('closes with the local date of the selection', () => {
+  test('reports the local date of the selection', () => {
     render(<DatePicker {...PROPS} />);
 
     nativePicker.mock.lastCall[0].onValueChange({}, new Date(2025, 11, 31, 23, 30));
 
-    expect(onClose.mock.calls).toEqual([['2025-12-31']]);
+    expect(onChange.mock.calls).toEqual([['2025-12-31']]);
   });
 });
 
+test('the iOS calendar stays open after a change', () => {
+  render(<IosDatePicker {...PROPS} />);
+
+  DateTimePicker.mock.lastCall[0].onValueChange({}, new Date(2025, 2, 1));
+
+  expect(onClose).not.toHaveBeenCalled();
+});
+
 describe('the Android dialog', () => {
-  test.each(['onDismiss', 'onError'])('closes with null after %s', (callbackName) => {
+  test('closes after a selection', () => {
+    render(<AndroidDatePicker {...PROPS} />);
+
+    DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, new Date(2025, 2, 1));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test.each(['onDismiss', 'onError'])('closes without a change after %s', (callbackName) => {
     render(<AndroidDatePicker {...PROPS} />);
 
     DateTimePickerAndroid.open.mock.lastCall[0][callbackName](new Error('Injected failure'));
 
-    expect(onClose.mock.calls).toEqual([[null]]);
+    expect(onClose).toHaveBeenCalledTimes(1);
+    expect(onChange).not.toHaveBeenCalled();
   });
 
   test('does not open again when the form renders', () => {

@@ -25,11 +25,6 @@ export function DateRow({ value, onChange, ...rowProps }: Props): ReactElement {
     setIsOpen(!isOpen);
   }
 
-  function closePicker(date: LocalDate | null): void {
-    setIsOpen(false);
-    if (date !== null) onChange(date);
-  }
-
   return (
     <>
       <PickerRow
@@ -40,7 +35,12 @@ export function DateRow({ value, onChange, ...rowProps }: Props): ReactElement {
         onPress={togglePicker}
       />
       {isOpen && (
-        <DatePicker date={value > today ? today : value} maxDate={today} onClose={closePicker} />
+        <DatePicker
+          date={value > today ? today : value}
+          maxDate={today}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );
