@@ -55,7 +55,7 @@ export function App({ adapters }: Props): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          <View className="flex-1 overflow-hidden bg-surface">
+          <View className="flex-1 bg-surface">
             <ErrorBoundary>
               <AppContent adapters={adapters} />
             </ErrorBoundary>

@@ -8,7 +8,7 @@ export async function visitFailures(page, checkState) {
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await checkState('database');
 
-  await page.goto('/?fail=write&fail=share&stall=resize');
+  await page.goto('/?fail=write&fail=share');
   await pressButton(page, 'Add vehicle');
   await fillFields(page, { Name: 'Blue hatch', Odometer: '42000' });
   await pressButton(page, 'Save');
@@ -21,7 +21,7 @@ export async function visitFailures(page, checkState) {
   await page.getByText('Export failed, try again').waitFor();
   await checkState('export');
 
-  await page.reload();
+  await page.goto('/?stall=resize');
   await pressButton(page, 'Fill-up for Blue hatch');
   await chooseFiles(page, 'Add photo from library', 'assets/icon.png');
   await checkState('photo-pending');

@@ -20,11 +20,15 @@ export function getOdometerReadings(records: readonly LogRecord[]): OdometerRead
     .filter((entry): entry is typeof entry & OdometerReading => entry.odometer !== null);
 }
 
-/** Returns the last of the sorted `readings` up to the candidate's date, except the candidate. */
+/** Returns the last of the sorted `readings` that precedes the candidate. */
 export function findPreviousReading(
   readings: readonly OdometerReading[],
   candidate: Pick<OdometerReading, 'id' | 'date'>,
 ): OdometerReading | null {
+  const storedIndex = readings.findIndex(
+    ({ id, date }) => id === candidate.id && date === candidate.date,
+  );
+  if (storedIndex >= 0) return readings[storedIndex - 1] ?? null;
   return readings.findLast(({ id, date }) => id !== candidate.id && date <= candidate.date) ?? null;
 }
 

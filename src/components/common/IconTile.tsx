@@ -7,7 +7,7 @@ import { type Tone, TONE_STYLES } from './tones';
 const SIZES = {
   regular: { className: 'h-10 w-10 rounded-[10px]', iconSize: 22 },
   large: { className: 'h-14 w-14 rounded-[10px]', iconSize: 30 },
-  illustration: { className: 'h-20 w-20 rounded-[20px]', iconSize: 40 },
+  illustration: { className: 'h-20 w-20 rounded-[20px] border border-border', iconSize: 40 },
 };
 
 type Props = { icon: IconName; tone?: Tone; size?: keyof typeof SIZES };

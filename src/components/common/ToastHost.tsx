@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -55,14 +55,19 @@ function renderToast(toast: ToastConfigParams<unknown>): ReactElement {
 
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast, undo: renderToast };
 
+const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
+
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      topOffset={insets.top + 4}
-      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + FLOATING_PILL_CLEARANCE}
-    />
+    // Clips the hidden toast, which the library parks beyond the screen's edge.
+    <View className="absolute inset-0 overflow-hidden" style={styles.container}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        topOffset={insets.top + 4}
+        bottomOffset={insets.bottom + TAB_BAR_HEIGHT + FLOATING_PILL_CLEARANCE}
+      />
+    </View>
   );
 }

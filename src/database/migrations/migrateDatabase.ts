@@ -5,7 +5,7 @@ import { VERSION_1_SQL } from './version1';
 /** The script at index N migrates version N to N + 1. A released script is never edited. */
 const MIGRATION_SCRIPTS = [VERSION_1_SQL];
 
-export const SCHEMA_VERSION = MIGRATION_SCRIPTS.length;
+const SCHEMA_VERSION = MIGRATION_SCRIPTS.length;
 
 export class NewerSchemaError extends Error {
   constructor(storedVersion: number) {

@@ -5,6 +5,7 @@ import { Badge } from '@/src/components/common/Badge';
 import { TextField } from '@/src/components/common/form/TextField';
 import type { FuelAmounts } from '@/src/domain/fuelAmounts';
 import { useFormatter } from '@/src/hooks/useFormatter';
+import { useIsNarrow } from '@/src/hooks/useIsNarrow';
 
 import type { FuelForm } from '../fuelFormSchema';
 import type { FuelFormPreview } from '../useFuelFormPreview';
@@ -18,6 +19,9 @@ type Props = {
   isFocused: boolean;
   onFocusChange(isFocused: boolean): void;
 };
+
+const CALCULATED_LABEL = 'Calculated';
+const MAX_LENGTH_BESIDE_BADGE = 6;
 
 /** Volume, price or total. While it is blank it shows the value calculated from the other two. */
 export function AmountField({
@@ -37,6 +41,9 @@ export function AmountField({
       : formatter.formatNumber(resolvedAmount, 2, name === 'totalCost' ? 2 : 3);
   const isCalculated = typedText === '' && resolvedAmount !== null;
   const isOverruled = typedAmount !== null && typedAmount !== resolvedAmount;
+  // Where the badge would cut the value off, the same label goes beneath the value.
+  const hasRoomForBadge = !useIsNarrow() && (resolvedText ?? '').length <= MAX_LENGTH_BESIDE_BADGE;
+  const calculatedHint = isCalculated && !hasRoomForBadge ? CALCULATED_LABEL : undefined;
 
   return (
     <TextField
@@ -48,8 +55,10 @@ export function AmountField({
       // With focus the calculated text is only a placeholder, so that typing replaces it.
       value={isCalculated && !isFocused ? resolvedText : typedText}
       placeholder={resolvedText}
-      hint={isOverruled ? `Saved as ${resolvedText} to match the total` : undefined}
-      trailing={isCalculated && <Badge label="Calculated" tone="primary" />}
+      hint={isOverruled ? `Saved as ${resolvedText} to match the total` : calculatedHint}
+      trailing={
+        isCalculated && hasRoomForBadge && <Badge label={CALCULATED_LABEL} tone="primary" />
+      }
     />
   );
 }

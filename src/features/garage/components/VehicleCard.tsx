@@ -8,6 +8,7 @@ import { Metric } from '@/src/components/common/Metric';
 import { VehicleThumbnail } from '@/src/features/photos/components/VehicleThumbnail';
 import { describeVehicleModel } from '@/src/features/vehicles/describeVehicleModel';
 import { useFormatter } from '@/src/hooks/useFormatter';
+import { useIsNarrow } from '@/src/hooks/useIsNarrow';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { selectVehicle } from '@/src/stores/selectedVehicleStore';
 
@@ -19,9 +20,12 @@ type Props = { garageVehicle: GarageVehicle; action: ReactNode };
 export function VehicleCard({ garageVehicle, action }: Props): ReactElement {
   const navigation = useRootNavigation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrow();
   const { vehicle, currentOdometer, monthToDateCost, dueReminders } = garageVehicle;
   const modelDescription = describeVehicleModel(vehicle);
   const dueLabel = dueReminders.length > 0 ? `${dueReminders.length} due` : null;
+  const dueTone = dueReminders[0]?.status === 'overdue' ? 'danger' : 'warning';
+  const dueBadge = dueLabel !== null && <Badge label={dueLabel} tone={dueTone} />;
 
   function openVehicle(): void {
     selectVehicle(vehicle.id);
@@ -42,11 +46,12 @@ export function VehicleCard({ garageVehicle, action }: Props): ReactElement {
           icon={vehicle.fuelUnit === 'kWh' ? { material: 'car-electric' } : 'car-sport'}
         />
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <AppText variant="title" numberOfLines={2} className="max-w-full">
               {vehicle.name}
             </AppText>
             {vehicle.plate ? <PlateBadge plate={vehicle.plate} /> : null}
+            {isNarrow && dueBadge}
           </View>
           {modelDescription !== '' && (
             <AppText variant="label" color="text-secondary" numberOfLines={2} className="mt-0.5">
@@ -54,12 +59,7 @@ export function VehicleCard({ garageVehicle, action }: Props): ReactElement {
             </AppText>
           )}
         </View>
-        {dueLabel !== null && (
-          <Badge
-            label={dueLabel}
-            tone={dueReminders[0]?.status === 'overdue' ? 'danger' : 'warning'}
-          />
-        )}
+        {!isNarrow && dueBadge}
       </Pressable>
       <View className="flex-row flex-wrap items-center gap-3 border-t border-border pb-4 pt-3.5">
         {/* A sibling of `action`, because screen readers cannot reach a button inside a button. */}

@@ -14,6 +14,7 @@ import type { ReminderState } from '@/src/domain/reminderStatus';
 import { SERVICE_TYPE_LABELS } from '@/src/domain/serviceTypes';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
+import { useIsNarrow } from '@/src/hooks/useIsNarrow';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { useToday } from '@/src/providers/TodayProvider';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
@@ -32,6 +33,7 @@ export function ReminderCard({ state }: Props): ReactElement {
   const navigation = useRootNavigation();
   const formatter = useFormatter();
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const { vehicle, records } = useVehicleLog();
   const { reminder, nextDeadline } = state;
@@ -48,7 +50,7 @@ export function ReminderCard({ state }: Props): ReactElement {
         onPress={() => navigation.navigate('ReminderForm', { reminderId: reminder.id })}
         className="flex-row items-center gap-3 pb-3 pt-4 active:opacity-60"
       >
-        {!isLargeText && <IconTile icon={SERVICE_TYPE_ICONS[reminder.type]} tone={tone} />}
+        {!isNarrow && <IconTile icon={SERVICE_TYPE_ICONS[reminder.type]} tone={tone} />}
         <View className="flex-1">
           <AppText weight="semibold">{reminder.title}</AppText>
           <AppText variant="label" color="text-secondary">

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { MenuRow } from '@/src/components/common/MenuRow';
@@ -13,6 +13,9 @@ import { DeleteAllDataRow } from '@/src/features/backup/components/DeleteAllData
 import { useRootNavigation } from '@/src/navigation/routes';
 
 import { DisplaySettings } from '../components/DisplaySettings';
+
+const PRIVACY_NOTE = 'Nothing leaves this device except what you export. No account, no analytics.';
+const IOS_BACKUP_NOTE = 'Your iPhone’s own backup, if it is on, includes this app’s data.';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useRootNavigation();
@@ -51,7 +54,7 @@ export function SettingsScreen(): ReactElement {
         <View className="bg-surface px-4 py-3">
           <Notice
             icon="lock-closed-outline"
-            message="Nothing leaves this device except what you export. No account, no analytics."
+            message={Platform.OS === 'ios' ? `${PRIVACY_NOTE} ${IOS_BACKUP_NOTE}` : PRIVACY_NOTE}
           />
         </View>
         <DeleteAllDataRow />

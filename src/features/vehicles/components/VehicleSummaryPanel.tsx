@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
 import { Icon, type IconName } from '@/src/components/common/Icon';
@@ -9,6 +9,7 @@ import { PANEL_GRADIENT } from '@/src/constants/theme';
 import { addDaysToDate } from '@/src/domain/localDate';
 import { sumCostInRange } from '@/src/domain/logRecords';
 import { useFormatter } from '@/src/hooks/useFormatter';
+import { useIsNarrow } from '@/src/hooks/useIsNarrow';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { useToday } from '@/src/providers/TodayProvider';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
@@ -16,11 +17,10 @@ import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
 type PanelMetricProps = { label: string; value: string; unit?: string; icon?: IconName };
 
 const RECENT_DAY_COUNT = 30;
-const NARROW_SCREEN_WIDTH = 375;
 const TEXT_PROPS = { color: 'on-dark', maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE } as const;
 
 function PanelMetric({ label, value, unit, icon }: PanelMetricProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <>
       <View className="flex-row items-center gap-1">
@@ -60,7 +60,7 @@ export function VehicleSummaryPanel(): ReactElement {
         end={[1, 0]}
         style={{ borderRadius: 12 }}
       >
-        <View className="flex-row flex-wrap justify-between gap-x-2 px-4 pb-3 pt-3.5">
+        <View className="flex-row flex-wrap justify-between gap-2 px-4 pb-3 pt-3.5">
           <Pressable
             role="button"
             aria-label={`Odometer ${formatter.formatDistance(currentOdometer, vehicle)}, add a reading`}
