@@ -23,14 +23,14 @@ async function relaunchFromCamera({ adapters, relaunchApp }) {
   return app;
 }
 
-it('restores the earlier photos and adds the pending one', async () => {
+test('restores the earlier photos and adds the pending one', async () => {
   const app = await renderServiceForm();
   await addPhotos(app.adapters, ['earlier']);
   await relaunchFromCamera(app);
   expect(getDisplayedImageContents(app.adapters)).toEqual(['earlier', 'pending']);
 });
 
-it('saves a restored service with its values', async () => {
+test('saves a restored service with its values', async () => {
   const { repository } = await relaunchFromCamera(await renderServiceForm());
   await pressButton('Save');
   expect(await repository.getGarageRecords()).toMatchObject({
@@ -39,7 +39,7 @@ it('saves a restored service with its values', async () => {
   });
 });
 
-it('saves a restored edit to the same entry', async () => {
+test('saves a restored edit to the same entry', async () => {
   const fuelEntry = createFuelEntry();
   const app = await renderVehicleHome({ fuelEntries: [fuelEntry] });
   await pressButton(/^Fill-up.*42,000/);
@@ -51,7 +51,7 @@ it('saves a restored edit to the same entry', async () => {
   expect(fuelEntries).toEqual([{ ...fuelEntry, note: 'Harbor Road' }]);
 });
 
-it('restores the form of a first vehicle', async () => {
+test('restores the form of a first vehicle', async () => {
   const app = await renderApp();
   await pressButton('Add your first vehicle');
   await fillFields({ Name: 'Blue hatch' });
@@ -59,27 +59,27 @@ it('restores the form of a first vehicle', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Blue hatch');
 });
 
-it('restores a form a second time', async () => {
+test('restores a form a second time', async () => {
   const app = await relaunchFromCamera(await renderServiceForm());
   await relaunchFromCamera(app);
   expect(getDisplayedImageContents(app.adapters)).toEqual(['pending', 'pending']);
 });
 
-it('restores the values when the pending result is an error', async () => {
+test('restores the values when the pending result is an error', async () => {
   const app = await renderServiceForm();
   app.adapters.photoPicker.getPendingPhotos.mockRejectedValueOnce(new Error('Injected failure'));
   await relaunchFromCamera(app);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oil and filter');
 });
 
-it('asks before discarding restored values', async () => {
+test('asks before discarding restored values', async () => {
   await relaunchFromCamera(await renderServiceForm());
   await pressButton('Remove photo 1');
   await pressButton('Close');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
-it('deletes the files of a restored form that is discarded', async () => {
+test('deletes the files of a restored form that is discarded', async () => {
   const app = await renderServiceForm();
   await addPhotos(app.adapters);
   await relaunchFromCamera(app);
@@ -88,14 +88,14 @@ it('deletes the files of a restored form that is discarded', async () => {
   expect(getFileContents(app.adapters)).toEqual([]);
 });
 
-it('opens the Garage at the launch after a restored form was saved', async () => {
+test('opens the Garage at the launch after a restored form was saved', async () => {
   const { relaunchApp } = await relaunchFromCamera(await renderServiceForm());
   await pressButton('Save');
   await relaunchApp();
   expect(screen.getByRole('heading', { name: 'Garage' })).toBeVisible();
 });
 
-it('keeps no draft once the picker has returned', async () => {
+test('keeps no draft once the picker has returned', async () => {
   const { repository } = await renderServiceForm();
   await pressButton('Add photo from camera');
   expect(await repository.getLocalState('formDraft')).toBeNull();
@@ -112,7 +112,7 @@ describe('after Open settings', () => {
     return app;
   }
 
-  it('restores the form when the app was ended', async () => {
+  test('restores the form when the app was ended', async () => {
     const { adapters, relaunchApp } = await openSettingsFromForm();
     await relaunchApp();
     await advanceTime();
@@ -120,7 +120,7 @@ describe('after Open settings', () => {
     expect(getDisplayedImageContents(adapters)).toEqual(['receipt']);
   });
 
-  it('clears the draft when the app returns to the foreground', async () => {
+  test('clears the draft when the app returns to the foreground', async () => {
     const { repository } = await openSettingsFromForm();
     await act(async () => {
       for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
@@ -128,7 +128,7 @@ describe('after Open settings', () => {
     expect(await repository.getLocalState('formDraft')).toBeNull();
   });
 
-  it('clears the draft when the form is discarded', async () => {
+  test('clears the draft when the form is discarded', async () => {
     const { repository } = await openSettingsFromForm();
     await pressButton('Close');
     await pressButton('Discard');

@@ -22,24 +22,24 @@ async function getLatestFuelEntry(repository) {
 }
 
 describe('while typing', () => {
-  it('shows the previous reading beneath the odometer', async () => {
+  test('shows the previous reading beneath the odometer', async () => {
     await openFuelForm();
     expect(screen.getByText('Last reading 42,000 mi')).toBeVisible();
   });
 
-  it('shows the economy of this tank', async () => {
+  test('shows the economy of this tank', async () => {
     await openFuelForm();
     await fillFields(VALID_FIELDS);
     expect(screen.getByText('30.0 MPG')).toBeVisible();
   });
 
-  it('keeps a typed total when the price changes', async () => {
+  test('keeps a typed total when the price changes', async () => {
     await openFuelForm();
     await fillFields({ Volume: '10', Total: '40', Price: '3' });
     expect(screen.getByLabelText('Total')).toHaveDisplayValue('40');
   });
 
-  it('fills the station from a recent one', async () => {
+  test('fills the station from a recent one', async () => {
     await openFuelForm();
     await pressButton('Harbor Road');
     expect(screen.getByLabelText('Station')).toHaveDisplayValue('Harbor Road');
@@ -47,7 +47,7 @@ describe('while typing', () => {
 });
 
 describe('saving', () => {
-  it('opens the Log and announces the economy', async () => {
+  test('opens the Log and announces the economy', async () => {
     await openFuelForm();
     await fillFields(VALID_FIELDS);
     await pressButton('Save');
@@ -57,7 +57,7 @@ describe('saving', () => {
     );
   });
 
-  it.each([
+  test.each([
     [
       { Volume: '40,5', Price: '1,799' },
       { volume: 40.5, totalCost: 72.86 },
@@ -76,7 +76,7 @@ describe('saving', () => {
     expect(await getLatestFuelEntry(repository)).toMatchObject(expectedAmounts);
   });
 
-  it.each([
+  test.each([
     [{ Odometer: '' }, 'Enter the odometer reading'],
     [{ Odometer: '-5' }, 'Enter a number, 0 or more'],
     [{ Odometer: '99999999' }, 'This number is too large'],
@@ -91,7 +91,7 @@ describe('saving', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  it('refuses a future date', async () => {
+  test('refuses a future date', async () => {
     const { adapters } = await openFuelForm();
     adapters.pickDate.mockReturnValue('2026-10-25');
     await pressButton(/^Date/);
@@ -100,7 +100,7 @@ describe('saving', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose today or an earlier date');
   });
 
-  it('adds one record on a double tap', async () => {
+  test('adds one record on a double tap', async () => {
     const { repository } = await openFuelForm([]);
     await fillFields(VALID_FIELDS);
     const saveButton = screen.getByRole('button', { name: 'Save' });
@@ -112,7 +112,7 @@ describe('saving', () => {
     expect((await repository.getGarageRecords()).fuelEntries).toHaveLength(1);
   });
 
-  it('keeps the form and its input when the write fails', async () => {
+  test('keeps the form and its input when the write fails', async () => {
     const { adapters } = await openFuelForm();
     await fillFields(VALID_FIELDS);
     adapters.sqlConnection.failNextWrite();
@@ -121,7 +121,7 @@ describe('saving', () => {
     expect(screen.getByLabelText('Odometer')).toHaveDisplayValue('42300');
   });
 
-  it('succeeds on a second attempt after a failed write', async () => {
+  test('succeeds on a second attempt after a failed write', async () => {
     const { adapters } = await openFuelForm();
     await fillFields(VALID_FIELDS);
     adapters.sqlConnection.failNextWrite();
@@ -130,7 +130,7 @@ describe('saving', () => {
     expect(getRecordRowLabels()).toHaveLength(2);
   });
 
-  it('keeps 31 December from Chicago when viewed in Tokyo', async () => {
+  test('keeps 31 December from Chicago when viewed in Tokyo', async () => {
     const getCurrentTime = () => new Date('2026-12-31T21:30:00-06:00');
     const { relaunchApp } = await renderVehicleHome({}, createFakeAdapters({ getCurrentTime }));
     await addFuelEntry(VALID_FIELDS);
@@ -149,7 +149,7 @@ describe('a doubtful odometer', () => {
     return app;
   }
 
-  it('is reported with the reading that it conflicts with', async () => {
+  test('is reported with the reading that it conflicts with', async () => {
     await saveOdometer('4230');
     expect(screen.getByText('Odometer out of order')).toBeVisible();
     expect(
@@ -157,18 +157,18 @@ describe('a doubtful odometer', () => {
     ).toBeVisible();
   });
 
-  it('is questioned after a large increase', async () => {
+  test('is questioned after a large increase', async () => {
     await saveOdometer('423000');
     expect(screen.getByText('Check the odometer')).toBeVisible();
   });
 
-  it('is not saved after "Fix it"', async () => {
+  test('is not saved after "Fix it"', async () => {
     const { repository } = await saveOdometer('4230');
     await pressButton('Fix it');
     expect(await getLatestFuelEntry(repository)).toEqual(OPENING_ENTRY);
   });
 
-  it('is saved after "Save anyway"', async () => {
+  test('is saved after "Save anyway"', async () => {
     const { repository } = await saveOdometer('4230');
     await pressButton('Save anyway');
     expect(await getLatestFuelEntry(repository)).toMatchObject({ odometer: 4230 });
@@ -176,13 +176,13 @@ describe('a doubtful odometer', () => {
 });
 
 describe('closing', () => {
-  it('needs no confirmation without changes', async () => {
+  test('needs no confirmation without changes', async () => {
     await openFuelForm();
     await pressButton('Close');
     expect(screen.getByText('Garage')).toBeVisible();
   });
 
-  it('keeps the input after "Keep editing"', async () => {
+  test('keeps the input after "Keep editing"', async () => {
     await openFuelForm();
     await fillFields(VALID_FIELDS);
     await pressButton('Close');
@@ -190,7 +190,7 @@ describe('closing', () => {
     expect(screen.getByLabelText('Volume')).toHaveDisplayValue('10');
   });
 
-  it('leaves after "Discard"', async () => {
+  test('leaves after "Discard"', async () => {
     await openFuelForm();
     await fillFields(VALID_FIELDS);
     await pressButton('Close');
@@ -200,7 +200,7 @@ describe('closing', () => {
 });
 
 describe('editing the volume', () => {
-  it.each([
+  test.each([
     ['recalculates a calculated total', { Price: '3.459' }, 38.05],
     ['keeps a typed total', { Total: '35.28' }, 35.28],
   ])('%s', async (_description, costFields, expectedTotal) => {
@@ -219,14 +219,14 @@ describe('the missed fill-up hint', () => {
     createFuelEntry({ odometer: 42000 + index * 300 }),
   );
 
-  it('marks the fill-up as missed with one tap', async () => {
+  test('marks the fill-up as missed with one tap', async () => {
     await openFuelForm(steadyEntries);
     await fillFields({ Odometer: '44100', Volume: '10' });
     await pressButton(/60\.0 MPG is far better than usual/);
     expect(screen.getByRole('switch', { name: 'Missed previous fill-up' })).toBeChecked();
   });
 
-  it('does not appear for an ordinary tank', async () => {
+  test('does not appear for an ordinary tank', async () => {
     await openFuelForm(steadyEntries);
     await fillFields({ Odometer: '43850', Volume: '10' });
     await advanceTime(1000);
@@ -234,7 +234,7 @@ describe('the missed fill-up hint', () => {
   });
 });
 
-it('says "Charge" and uses mi/kWh for an electric vehicle', async () => {
+test('says "Charge" and uses mi/kWh for an electric vehicle', async () => {
   await renderApp({ vehicles: [createVehicle({ fuelUnit: 'kWh' })], fuelEntries: [OPENING_ENTRY] });
   await pressButton('Charge for Blue hatch');
   expect(screen.queryByText(/fill-up|tank|pump/i)).toBeNull();

@@ -22,24 +22,24 @@ async function searchLog(query) {
 }
 
 describe('the list', () => {
-  it('shows the newest record first', async () => {
+  test('shows the newest record first', async () => {
     await renderVehicleHome(RECORDS);
     expect(getRowTitles()).toEqual(['Wash', 'Fill-up · 10.0 gal', 'Summer service']);
   });
 
-  it('heads a month with its total', async () => {
+  test('heads a month with its total', async () => {
     await renderVehicleHome(RECORDS);
     expect(screen.getByText('August 2026')).toBeVisible();
     expect(screen.getByText('$115.00')).toBeVisible();
   });
 
-  it('mounts a bounded number of rows', async () => {
+  test('mounts a bounded number of rows', async () => {
     await renderVehicleHome({ fuelEntries: Array.from({ length: 2000 }, () => createFuelEntry()) });
     expect(getRecordRowLabels().length).toBeGreaterThan(0);
     expect(getRecordRowLabels().length).toBeLessThan(50);
   });
 
-  it('keeps the value of an outlier and asks to check it', async () => {
+  test('keeps the value of an outlier and asks to check it', async () => {
     const odometers = [0, 300, 600, 900, 1200, 1800];
     await renderVehicleHome({
       fuelEntries: odometers.map((odometer) => createFuelEntry({ odometer })),
@@ -49,7 +49,7 @@ describe('the list', () => {
 });
 
 describe('chips', () => {
-  it.each([
+  test.each([
     ['Fuel', 'Fill-up · 10.0 gal'],
     ['Oil', 'Summer service'],
     ['Tires', 'Summer service'],
@@ -59,13 +59,13 @@ describe('chips', () => {
     expect(getRowTitles()).toEqual([expectedTitle]);
   });
 
-  it('lists a used expense type after the fixed chips', async () => {
+  test('lists a used expense type after the fixed chips', async () => {
     await renderVehicleHome({ serviceEntries: [createServiceEntry({ types: ['parking'] })] });
     const labels = screen.getAllByRole('radio').map((chip) => chip.props.accessibilityLabel);
     expect(labels.join(' ')).toBe('All Fuel Oil Tires Brakes Wash Inspection Repair Other Parking');
   });
 
-  it('returns to All after a save, so that the new record is listed', async () => {
+  test('returns to All after a save, so that the new record is listed', async () => {
     await renderVehicleHome(RECORDS);
     await pressControl('radio', 'Oil');
     await addFuelEntry({ Odometer: '42300', Volume: '7' });
@@ -74,20 +74,20 @@ describe('chips', () => {
 });
 
 describe('search', () => {
-  it('ignores case and accents', async () => {
+  test('ignores case and accents', async () => {
     await renderVehicleHome(RECORDS);
     await searchLog('CAFÉ');
     expect(getRowTitles()).toEqual(['Wash', 'Fill-up · 10.0 gal']);
   });
 
-  it('combines with the selected chip', async () => {
+  test('combines with the selected chip', async () => {
     await renderVehicleHome(RECORDS);
     await searchLog('cafe');
     await pressControl('radio', 'Wash');
     expect(getRowTitles()).toEqual(['Wash']);
   });
 
-  it('offers all records when nothing matches', async () => {
+  test('offers all records when nothing matches', async () => {
     await renderVehicleHome(RECORDS);
     await searchLog('battery');
     await pressButton('Show all records');
@@ -96,7 +96,7 @@ describe('search', () => {
 });
 
 describe('Record Detail', () => {
-  it.each([
+  test.each([
     [{}, '300 mi on 10.0 gal since the full tank on Oct 11'],
     [{ fullTank: false }, 'A partial fill-up counts toward the next full tank.'],
     [{ missedPrevious: true }, 'A fill-up was missed. Economy resumes with the next full tank.'],

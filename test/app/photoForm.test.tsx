@@ -19,7 +19,7 @@ async function startSlowPick(adapters) {
 }
 
 describe('adding photos', () => {
-  it('encodes a photo at 2048 px and quality 0.8', async () => {
+  test('encodes a photo at 2048 px and quality 0.8', async () => {
     const { adapters } = await renderServiceForm();
     await addPhotos(adapters);
     expect(adapters.imageResizer.resizeImage.mock.lastCall[1]).toEqual({
@@ -28,7 +28,7 @@ describe('adding photos', () => {
     });
   });
 
-  it('saves a row and one file, with no copy in the cache', async () => {
+  test('saves a row and one file, with no copy in the cache', async () => {
     const { adapters, repository } = await renderServiceForm();
     await addPhotos(adapters);
     await pressButton('Save');
@@ -40,28 +40,28 @@ describe('adding photos', () => {
     ]);
   });
 
-  it('asks the picker for the remaining count only', async () => {
+  test('asks the picker for the remaining count only', async () => {
     const { adapters } = await renderServiceForm();
     await addPhotos(adapters, ['a', 'b', 'c']);
     await pressButton('Add photo from library');
     expect(adapters.photoPicker.pickPhotos).toHaveBeenLastCalledWith('library', 7);
   });
 
-  it('offers no picker at ten photos', async () => {
+  test('offers no picker at ten photos', async () => {
     const { adapters } = await renderServiceForm();
     await addPhotos(adapters, [...'abcdefghij']);
     expect(screen.getByText('10 of 10')).toBeVisible();
     expect(screen.queryAllByRole('button', { name: /^Add photo/ })).toEqual([]);
   });
 
-  it('keeps the first ten when the picker returns more', async () => {
+  test('keeps the first ten when the picker returns more', async () => {
     const { adapters } = await renderServiceForm();
     await addPhotos(adapters, [...'abcdefghijkl']);
     expect(screen.getByText('A record holds up to 10 photos')).toBeOnTheScreen();
     expect(getFileContents(adapters)).toEqual([...'abcdefghij']);
   });
 
-  it('deletes the file of a photo that was removed before the first save', async () => {
+  test('deletes the file of a photo that was removed before the first save', async () => {
     const { adapters } = await renderServiceForm();
     await addPhotos(adapters, ['blurred', 'sharp']);
     await pressButton('Remove photo 1');
@@ -69,7 +69,7 @@ describe('adding photos', () => {
     expect(getFileContents(adapters)).toEqual(['sharp']);
   });
 
-  it('deletes the files of a discarded form', async () => {
+  test('deletes the files of a discarded form', async () => {
     const { adapters } = await renderServiceForm();
     await addPhotos(adapters);
     await pressButton('Close');
@@ -79,12 +79,12 @@ describe('adding photos', () => {
 });
 
 describe('while a photo is pending', () => {
-  it('shows progress', async () => {
+  test('shows progress', async () => {
     await startSlowPick((await renderServiceForm()).adapters);
     expect(screen.getByLabelText('Adding photo')).toBeVisible();
   });
 
-  it('includes the photo in a save', async () => {
+  test('includes the photo in a save', async () => {
     const { adapters, repository } = await renderServiceForm();
     await startSlowPick(adapters);
     await pressButton('Save');
@@ -92,7 +92,7 @@ describe('while a photo is pending', () => {
     expect(await repository.getPhotoIds()).toHaveLength(1);
   });
 
-  it('abandons a save when the photo then fails', async () => {
+  test('abandons a save when the photo then fails', async () => {
     const { adapters, repository } = await renderServiceForm();
     await startSlowPick(adapters);
     await pressButton('Save');
@@ -101,7 +101,7 @@ describe('while a photo is pending', () => {
     expect((await repository.getGarageRecords()).serviceEntries).toEqual([]);
   });
 
-  it('stores nothing when the form is discarded after Save was pressed', async () => {
+  test('stores nothing when the form is discarded after Save was pressed', async () => {
     const { adapters, repository } = await renderServiceForm();
     await startSlowPick(adapters);
     await pressButton('Save');
@@ -114,7 +114,7 @@ describe('while a photo is pending', () => {
 });
 
 describe('failures', () => {
-  it('reports a refused copy and keeps the input', async () => {
+  test('reports a refused copy and keeps the input', async () => {
     const { adapters } = await renderServiceForm();
     adapters.fileStore.failNextWrite();
     await addPhotos(adapters);
@@ -122,21 +122,21 @@ describe('failures', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oil and filter');
   });
 
-  it('adds the other photos after a refused copy', async () => {
+  test('adds the other photos after a refused copy', async () => {
     const { adapters } = await renderServiceForm();
     adapters.fileStore.failNextWrite();
     await addPhotos(adapters, ['refused', 'stored']);
     expect(getFileContents(adapters)).toEqual(['stored']);
   });
 
-  it('reports a picker failure', async () => {
+  test('reports a picker failure', async () => {
     const { adapters } = await renderServiceForm();
     adapters.photoPicker.pickPhotos.mockRejectedValueOnce(new Error('Injected failure: camera'));
     await pressButton('Add photo from camera');
     expect(screen.getByText('Could not add a photo, try again')).toBeOnTheScreen();
   });
 
-  it('keeps the photo for a second save after a failed one', async () => {
+  test('keeps the photo for a second save after a failed one', async () => {
     const { adapters, repository } = await renderServiceForm();
     await addPhotos(adapters);
     adapters.sqlConnection.failNextWrite();
@@ -155,13 +155,13 @@ describe('a denied permission', () => {
     return adapters;
   }
 
-  it('offers the system settings', async () => {
+  test('offers the system settings', async () => {
     const adapters = await denyCamera();
     await pressButton(/^Camera access is off.*Open settings$/);
     expect(adapters.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('is no longer shown once a photo is picked', async () => {
+  test('is no longer shown once a photo is picked', async () => {
     await addPhotos(await denyCamera());
     expect(screen.queryByText(/access is off/)).toBeNull();
   });

@@ -32,25 +32,25 @@ describe('due reminders', () => {
     createReminder({ title: 'Tire rotation', lastDoneOdometer: 36785 }),
   ];
 
-  it('are counted on the Garage banner and card', async () => {
+  test('are counted on the Garage banner and card', async () => {
     await renderApp({ reminders });
     expect(screen.getByText('2 reminders are due')).toBeVisible();
     expect(screen.getByText('2 due')).toBeVisible();
   });
 
-  it('are counted on the tab', async () => {
+  test('are counted on the tab', async () => {
     await renderVehicleHome({ reminders });
     expect(screen.getByRole('button', { name: 'Reminders, 2 due' })).toBeVisible();
   });
 
-  it('are listed most urgent first, one tap from the banner', async () => {
+  test('are listed most urgent first, one tap from the banner', async () => {
     await renderApp({ reminders });
     await pressButton('Tire rotation, Blue hatch, 215 mi over');
     const texts = screen.getAllByText(/mi (left|over)$/).map((text) => text.props.children);
     expect(texts).toEqual(['215 mi over', '385 mi left', '1,000 mi left']);
   });
 
-  it('follow the due-soon distance in Settings', async () => {
+  test('follow the due-soon distance in Settings', async () => {
     await renderApp({ reminders });
     await pressButton('Settings');
     await pressButton(/^Due soon within/);
@@ -60,13 +60,13 @@ describe('due reminders', () => {
     expect(screen.getByText('3 due')).toBeVisible();
   });
 
-  it('are named in the toast of the save that made them due', async () => {
+  test('are named in the toast of the save that made them due', async () => {
     await renderVehicleHome({ reminders: [DUE_AT_43000] });
     await addFuelEntry({ Odometer: '42600', Volume: '10' });
     expect(screen.getByText('Oil change is due soon')).toBeOnTheScreen();
   });
 
-  it('recover when a mistyped odometer is corrected', async () => {
+  test('recover when a mistyped odometer is corrected', async () => {
     await renderVehicleHome({
       reminders: [DUE_AT_43000],
       fuelEntries: [createFuelEntry({ odometer: 426000 })],
@@ -82,7 +82,7 @@ describe('due reminders', () => {
 });
 
 describe('the Reminders tab', () => {
-  it('estimates a date from the recent daily distance', async () => {
+  test('estimates a date from the recent daily distance', async () => {
     const odometerEntries = [
       createOdometerEntry({ date: '2026-10-04', odometer: 41000 }),
       createOdometerEntry(),
@@ -91,14 +91,14 @@ describe('the Reminders tab', () => {
     expect(screen.getByText('Due at 43,000 mi · around Nov 13')).toBeVisible();
   });
 
-  it('adds a common reminder from the empty state', async () => {
+  test('adds a common reminder from the empty state', async () => {
     await openReminders();
     await pressButton(/^Insurance renewal/);
     await pressButton('Save');
     expect(screen.getByText('Due on Oct 24, 2027')).toBeVisible();
   });
 
-  it('deletes a reminder after confirmation', async () => {
+  test('deletes a reminder after confirmation', async () => {
     await openReminders({ reminders: [DUE_AT_43000] });
     await pressButton(/^Edit Oil change/);
     await pressButton('Delete reminder');
@@ -113,26 +113,26 @@ describe('the reminder form', () => {
     await pressButton('Add reminder');
   }
 
-  it('shows both due values while typing', async () => {
+  test('shows both due values while typing', async () => {
     await openNewForm();
     await fillFields({ 'Every (mi)': '3000', 'Every (months)': '6' });
     expect(screen.getByText('Due at 45,000 mi or on Apr 24, 2027')).toBeVisible();
   });
 
-  it('requires an interval', async () => {
+  test('requires an interval', async () => {
     await openNewForm();
     await fillFields({ 'Every (mi)': '' });
     await pressButton('Save');
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a distance, months or both');
   });
 
-  it('applies the template of a newly selected type', async () => {
+  test('applies the template of a newly selected type', async () => {
     await openNewForm();
     await pressControl('radio', 'Tires');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tire rotation');
   });
 
-  it('keeps a typed interval when the type changes', async () => {
+  test('keeps a typed interval when the type changes', async () => {
     await openNewForm();
     await fillFields({ 'Every (mi)': '7500' });
     await pressControl('radio', 'Tires');
@@ -141,7 +141,7 @@ describe('the reminder form', () => {
 });
 
 describe('after a service is logged', () => {
-  it('offers a reminder that starts from that service', async () => {
+  test('offers a reminder that starts from that service', async () => {
     await renderVehicleHome({ vehicles: [createVehicle({ startOdometer: 63000 })] });
     await addOilService('61200');
     await pressButton(/^Create reminder from this\?/);
@@ -150,7 +150,7 @@ describe('after a service is logged', () => {
     expect(screen.getByText('Due at 66,200 mi')).toBeVisible();
   });
 
-  it('offers to reset a reminder of its type', async () => {
+  test('offers to reset a reminder of its type', async () => {
     await renderVehicleHome({ reminders: [DUE_AT_43000] });
     await addOilService('42500');
     await pressButton(/Reset reminder$/);
@@ -158,7 +158,7 @@ describe('after a service is logged', () => {
     expect(screen.getByText('Due at 47,500 mi')).toBeVisible();
   });
 
-  it('offers nothing for a service before the last one', async () => {
+  test('offers nothing for a service before the last one', async () => {
     await renderVehicleHome({ reminders: [DUE_AT_43000] });
     await addOilService('33000');
     expect(screen.queryByText(/Reset reminder|Create reminder/)).toBeNull();
@@ -166,7 +166,7 @@ describe('after a service is logged', () => {
 });
 
 describe('odometer readings', () => {
-  it('are added from the header and update the reminders', async () => {
+  test('are added from the header and update the reminders', async () => {
     await openReminders({ reminders: [DUE_AT_43000] });
     await pressButton(/add a reading$/);
     await fillFields({ Odometer: '43100' });
@@ -174,7 +174,7 @@ describe('odometer readings', () => {
     expect(screen.getByText('100 mi over')).toBeVisible();
   });
 
-  it('are edited from the Log', async () => {
+  test('are edited from the Log', async () => {
     await renderVehicleHome({ odometerEntries: [createOdometerEntry()] });
     await pressButton(/^Odometer reading/);
     await pressButton('Edit');
@@ -184,7 +184,7 @@ describe('odometer readings', () => {
     expect(getRecordRowLabels()).toEqual(['Odometer reading, Oct 24 · 42,050 mi']);
   });
 
-  it('are deleted from the Log', async () => {
+  test('are deleted from the Log', async () => {
     await renderVehicleHome({ odometerEntries: [createOdometerEntry()] });
     await pressButton(/^Odometer reading/);
     await pressButton('Delete reading');

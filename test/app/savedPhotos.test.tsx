@@ -25,19 +25,19 @@ async function renderRecordDetail(changeFiles = () => {}) {
 }
 
 describe('Record Detail', () => {
-  it('displays the photos after the documents directory has moved', async () => {
+  test('displays the photos after the documents directory has moved', async () => {
     const adapters = await renderRecordDetail((fileStore) =>
       fileStore.moveRoot('file:///container-2'),
     );
     expect(getDisplayedImageContents(adapters)).toEqual(FILE_CONTENTS);
   });
 
-  it('shows a placeholder for a missing file', async () => {
+  test('shows a placeholder for a missing file', async () => {
     await renderRecordDetail(({ deleteFile, getUri }) => deleteFile(getUri('photos', 'pump.jpg')));
     expect(screen.getByRole('button', { name: 'View photo 2' })).toHaveTextContent(/Missing/);
   });
 
-  it('shows a placeholder for a file that cannot be decoded', async () => {
+  test('shows a placeholder for a file that cannot be decoded', async () => {
     await renderRecordDetail();
     act(() => screen.UNSAFE_getAllByType(Image)[0].props.onError({ error: 'Injected failure' }));
     expect(screen.getByRole('button', { name: 'View photo 1' })).toHaveTextContent(/Missing/);
@@ -45,20 +45,20 @@ describe('Record Detail', () => {
 });
 
 describe('the gallery', () => {
-  it('opens on the pressed photo', async () => {
+  test('opens on the pressed photo', async () => {
     await renderRecordDetail();
     await pressButton('View photo 2');
     expect(screen.getByText('2 of 2')).toBeVisible();
   });
 
-  it('moves to the photo of a pressed thumbnail', async () => {
+  test('moves to the photo of a pressed thumbnail', async () => {
     await renderRecordDetail();
     await pressButton('View photo 2');
     await pressButton('Show photo 1');
     expect(screen.getByText('1 of 2')).toBeVisible();
   });
 
-  it('explains a missing file', async () => {
+  test('explains a missing file', async () => {
     await renderRecordDetail(({ files }) => files.clear());
     await pressButton('View photo 1');
     expect(screen.getByText('This photo is not on this phone')).toBeVisible();
@@ -66,7 +66,7 @@ describe('the gallery', () => {
 });
 
 describe('editing a record', () => {
-  it('keeps its photos', async () => {
+  test('keeps its photos', async () => {
     const adapters = await renderRecordDetail();
     await pressButton('Edit');
     await fillFields({ Station: 'Harbor Road' });
@@ -74,7 +74,7 @@ describe('editing a record', () => {
     expect(getDisplayedImageContents(adapters)).toEqual(FILE_CONTENTS);
   });
 
-  it('deletes a removed photo on Save', async () => {
+  test('deletes a removed photo on Save', async () => {
     const adapters = await renderRecordDetail();
     await pressButton('Edit');
     await pressButton('Remove photo 1');
@@ -82,7 +82,7 @@ describe('editing a record', () => {
     expect(getFileContents(adapters)).toEqual(['content of pump']);
   });
 
-  it('keeps a removed photo when the form is discarded', async () => {
+  test('keeps a removed photo when the form is discarded', async () => {
     const adapters = await renderRecordDetail();
     await pressButton('Edit');
     await pressButton('Remove photo 1');
@@ -101,12 +101,12 @@ describe('the vehicle photo', () => {
     return adapters;
   }
 
-  it('is limited to one', async () => {
+  test('is limited to one', async () => {
     await addVehiclePhoto();
     expect(screen.queryAllByRole('button', { name: /^Add photo/ })).toEqual([]);
   });
 
-  it('appears on the Garage card', async () => {
+  test('appears on the Garage card', async () => {
     const adapters = await addVehiclePhoto();
     await pressButton('Save');
     expect(screen.getByRole('button', { name: 'Open Blue hatch' })).toBeVisible();
@@ -115,7 +115,7 @@ describe('the vehicle photo', () => {
 });
 
 describe('at launch', () => {
-  it.each(['photos', 'exports', 'staging', 'ImagePicker'])(
+  test.each(['photos', 'exports', 'staging', 'ImagePicker'])(
     'deletes an orphaned file in %s',
     async (directory) => {
       const { adapters } = await createInstallation(RECORDS);
@@ -125,7 +125,7 @@ describe('at launch', () => {
     },
   );
 
-  it('opens the Garage when the cleanup fails', async () => {
+  test('opens the Garage when the cleanup fails', async () => {
     const { adapters } = await createInstallation(RECORDS);
     jest
       .spyOn(adapters.fileStore, 'listFileNames')

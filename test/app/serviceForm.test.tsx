@@ -11,19 +11,19 @@ async function openServiceForm(typeLabels, records) {
   return app;
 }
 
-it('fills the title in from the types', async () => {
+test('fills the title in from the types', async () => {
   await openServiceForm(['Oil', 'Tires']);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Oil and tires');
 });
 
-it('keeps a typed title when the types change', async () => {
+test('keeps a typed title when the types change', async () => {
   await openServiceForm(['Oil']);
   await fillFields({ Title: '60k service' });
   await pressControl('checkbox', 'Brakes');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('60k service');
 });
 
-it('stores every field', async () => {
+test('stores every field', async () => {
   const { repository } = await openServiceForm(['Repair']);
   await fillFields({ Odometer: '42100', Cost: '1,250', Shop: ' Main St ', Notes: 'One\nTwo' });
   await pressButton('Save');
@@ -39,26 +39,26 @@ it('stores every field', async () => {
   ]);
 });
 
-it('requires a type', async () => {
+test('requires a type', async () => {
   await openServiceForm([]);
   await pressButton('Save');
   expect(screen.getByText('Choose at least one type')).toBeVisible();
 });
 
-it('requires the odometer for a service', async () => {
+test('requires the odometer for a service', async () => {
   await openServiceForm(['Oil', 'Parking']);
   await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter the odometer reading');
 });
 
-it('saves an expense without an odometer', async () => {
+test('saves an expense without an odometer', async () => {
   await openServiceForm(['Insurance']);
   await fillFields({ Cost: '640' });
   await pressButton('Save');
   expect(getRecordRowLabels()).toEqual(['Insurance, Oct 24, $640.00']);
 });
 
-it('edits an imported service that has no odometer', async () => {
+test('edits an imported service that has no odometer', async () => {
   await renderVehicleHome({ serviceEntries: [createServiceEntry({ odometer: null })] });
   await pressButton(/^Oil and filter/);
   await pressButton('Edit');
@@ -67,7 +67,7 @@ it('edits an imported service that has no odometer', async () => {
   expect(screen.getByText('$95.00')).toBeVisible();
 });
 
-it('fills the shop from a recent one', async () => {
+test('fills the shop from a recent one', async () => {
   await openServiceForm([], { serviceEntries: [createServiceEntry({ shop: 'Quick Lube' })] });
   await pressButton('Quick Lube');
   expect(screen.getByLabelText('Shop')).toHaveDisplayValue('Quick Lube');

@@ -4,7 +4,7 @@ import { createFuelEntry } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { fillFields, pressButton } from '../support/userActions';
 
-it('keeps a changed currency symbol over a relaunch', async () => {
+test('keeps a changed currency symbol over a relaunch', async () => {
   const { relaunchApp } = await renderApp({ fuelEntries: [createFuelEntry()] });
   await pressButton('Settings');
   await pressButton(/^Currency symbol/);
@@ -14,7 +14,7 @@ it('keeps a changed currency symbol over a relaunch', async () => {
   expect(screen.getByText('£35.00')).toBeVisible();
 });
 
-it('says on iOS that the device backup includes the data', async () => {
+test('says on iOS that the device backup includes the data', async () => {
   await renderApp();
   await pressButton('Settings');
   expect(screen.getByText(/^Nothing leaves this device.*iPhone’s own backup/)).toBeVisible();

@@ -24,28 +24,28 @@ function addNewerSchemaVersion(adapters) {
   return adapters.sqlConnection.executeScript('INSERT INTO schemaVersion VALUES (999)');
 }
 
-it('shows an error screen when the database does not open', async () => {
+test('shows an error screen when the database does not open', async () => {
   await renderWithBrokenDatabase(failNextOpen);
   expect(screen.getByText('Could not open your records')).toBeVisible();
 });
 
-it('shows the stored vehicles after Retry', async () => {
+test('shows the stored vehicles after Retry', async () => {
   await renderWithBrokenDatabase(failNextOpen);
   await pressButton('Retry');
   expect(await screen.findByText('Blue hatch')).toBeVisible();
 });
 
-it('asks for an update when the database is from a newer version', async () => {
+test('asks for an update when the database is from a newer version', async () => {
   await renderWithBrokenDatabase(addNewerSchemaVersion);
   expect(screen.getByText(/newer version of Brimlog/)).toBeVisible();
 });
 
-it('keeps the data of a database from a newer version', async () => {
+test('keeps the data of a database from a newer version', async () => {
   const repository = await renderWithBrokenDatabase(addNewerSchemaVersion);
   expect(await repository.getVehicles()).toHaveLength(1);
 });
 
-it('recovers from a failed read through Retry', async () => {
+test('recovers from a failed read through Retry', async () => {
   const { adapters } = await renderApp({});
   jest
     .spyOn(adapters.sqlConnection, 'selectRows')

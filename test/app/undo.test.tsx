@@ -27,38 +27,38 @@ async function deleteService() {
   return app;
 }
 
-it('says in the confirmation that a linked reminder stays', async () => {
+test('says in the confirmation that a linked reminder stays', async () => {
   await openDeleteConfirmation();
   expect(screen.getByText(/The “Oil change” reminder stays as it is/)).toBeVisible();
 });
 
-it('keeps the values of the reminder and clears its link', async () => {
+test('keeps the values of the reminder and clears its link', async () => {
   const { repository } = await deleteService();
   expect((await repository.getGarageRecords()).reminders).toEqual([
     { ...reminder, linkedServiceId: null },
   ]);
 });
 
-it('deletes the photo file when Undo expires', async () => {
+test('deletes the photo file when Undo expires', async () => {
   const { adapters } = await deleteService();
   await advanceTime(UNDO_DURATION_MS);
   expect(await adapters.fileStore.listFileNames('photos')).toEqual([]);
 });
 
-it('restores the record, its photos and its reminder link on Undo', async () => {
+test('restores the record, its photos and its reminder link on Undo', async () => {
   const { repository } = await deleteService();
   await pressButton('Undo');
   expect(await repository.getGarageRecords()).toMatchObject(RECORDS);
 });
 
-it('keeps the photo file after Undo', async () => {
+test('keeps the photo file after Undo', async () => {
   const { adapters } = await deleteService();
   await pressButton('Undo');
   await advanceTime(UNDO_DURATION_MS);
   expect(await adapters.fileStore.listFileNames('photos')).toHaveLength(1);
 });
 
-it('restores the record on a second attempt when Undo fails', async () => {
+test('restores the record on a second attempt when Undo fails', async () => {
   const { adapters, repository } = await deleteService();
   adapters.sqlConnection.failNextWrite();
   await pressButton('Undo');

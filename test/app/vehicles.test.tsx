@@ -20,7 +20,7 @@ async function openEditForm(records) {
 }
 
 describe('Vehicle Form', () => {
-  it.each([
+  test.each([
     [{ Name: ' ' }, 'Enter a name'],
     [{ Name: 'x'.repeat(41) }, 'Use at most 40 characters'],
     [{ Odometer: '' }, 'Enter the odometer reading'],
@@ -33,7 +33,7 @@ describe('Vehicle Form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  it('takes the first units and the currency from the region', async () => {
+  test('takes the first units and the currency from the region', async () => {
     await renderApp(undefined, createFakeAdapters({ region: GERMAN_REGION }));
     await pressButton('Add vehicle');
     await fillFields({ Name: 'Golf', Odometer: '42.000' });
@@ -42,21 +42,21 @@ describe('Vehicle Form', () => {
     expect(screen.getByText('€0,00')).toBeVisible();
   });
 
-  it('shows an edit on the Garage card', async () => {
+  test('shows an edit on the Garage card', async () => {
     await openEditForm();
     await fillFields({ Make: 'Honda', Model: 'Fit', Year: '2019' });
     await pressButton('Save');
     expect(screen.getByText('2019 Honda Fit')).toBeVisible();
   });
 
-  it('changes the units of a vehicle without entries', async () => {
+  test('changes the units of a vehicle without entries', async () => {
     await openEditForm();
     await pressControl('radio', 'km');
     await pressButton('Save');
     expect(screen.getByText('42,000 km')).toBeVisible();
   });
 
-  it('locks the units of a vehicle with entries', async () => {
+  test('locks the units of a vehicle with entries', async () => {
     await openEditForm({ fuelEntries: [createFuelEntry()] });
     expect(screen.getByText('Fixed once a vehicle has records')).toBeVisible();
     expect(screen.queryByRole('radio', { name: 'km' })).toBeNull();
@@ -66,14 +66,14 @@ describe('Vehicle Form', () => {
 describe('archiving', () => {
   const archivedRecords = { vehicles: [createVehicle({ archived: true })] };
 
-  it('moves the vehicle out of the Garage', async () => {
+  test('moves the vehicle out of the Garage', async () => {
     await openEditForm();
     await pressButton(/^Archive vehicle/);
     expect(screen.queryByText('Blue hatch')).toBeNull();
     expect(screen.getByRole('button', { name: 'Archived vehicles, 1' })).toBeVisible();
   });
 
-  it('is undone by Restore', async () => {
+  test('is undone by Restore', async () => {
     await renderApp(archivedRecords);
     await pressButton(/^Archived vehicles/);
     await pressButton('Restore Blue hatch');
@@ -81,7 +81,7 @@ describe('archiving', () => {
     expect(screen.getByRole('button', { name: 'Fill-up for Blue hatch' })).toBeVisible();
   });
 
-  it('leaves its reminders out of the due count', async () => {
+  test('leaves its reminders out of the due count', async () => {
     await renderApp({ ...archivedRecords, reminders: [createReminder({ lastDoneOdometer: 0 })] });
     await pressButton(/^Archived vehicles/);
     expect(screen.queryByText('1 due')).toBeNull();
@@ -89,14 +89,14 @@ describe('archiving', () => {
 });
 
 describe('deleting', () => {
-  it('stays disabled until the name is typed', async () => {
+  test('stays disabled until the name is typed', async () => {
     await openEditForm();
     await pressButton('Delete vehicle');
     await fillFields({ 'Type “Blue hatch” to confirm': 'Blue' });
     expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
   });
 
-  it('accepts the name in another case and with outer spaces', async () => {
+  test('accepts the name in another case and with outer spaces', async () => {
     await openEditForm();
     await pressButton('Delete vehicle');
     await fillFields({ 'Type “Blue hatch” to confirm': ' BLUE hatch ' });
@@ -115,17 +115,17 @@ describe('totals', () => {
     serviceEntries: [createServiceEntry({ date: '2026-10-24', cost: 4000.2 })],
   };
 
-  it('shows the month-to-date cost on the card', async () => {
+  test('shows the month-to-date cost on the card', async () => {
     await renderApp(records);
     expect(screen.getByText('$4,300.30')).toBeVisible();
   });
 
-  it('counts today and the 29 days before it in the header', async () => {
+  test('counts today and the 29 days before it in the header', async () => {
     await renderVehicleHome(records);
     expect(screen.getByText('$4,320.30')).toBeVisible();
   });
 
-  it('reads the date again on a return to the foreground', async () => {
+  test('reads the date again on a return to the foreground', async () => {
     AppState.addEventListener.mockClear();
     const { adapters } = await renderApp(records);
     adapters.getCurrentTime.mockReturnValue(new Date('2026-11-01T08:00:00'));

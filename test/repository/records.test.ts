@@ -10,7 +10,7 @@ import {
 import { openTestRepository } from '../support/openTestRepository';
 
 describe('saveRecord', () => {
-  it.each([
+  test.each([
     ['fuel', 'fuelEntries', createFuelEntry({ volume: 9.343, totalCost: 27.65, fullTank: false })],
     ['service', 'serviceEntries', createServiceEntry({ types: ['oil', 'tires'], odometer: null })],
     ['odometer', 'odometerEntries', createOdometerEntry({ odometer: 42000.5 })],
@@ -20,27 +20,27 @@ describe('saveRecord', () => {
     expect((await repository.getVehicleHistory(VEHICLE_ID))[listName]).toEqual([entry]);
   });
 
-  it('stores a total as integer hundredths', async () => {
+  test('stores a total as integer hundredths', async () => {
     const { repository, adapters } = await openTestRepository({});
     await repository.saveRecord({ kind: 'fuel', entry: createFuelEntry({ totalCost: 19.99 }) });
     const rows = await adapters.sqlConnection.selectRows('SELECT * FROM fuelEntries', []);
     expect(rows[0].totalCostHundredths).toBe(1999);
   });
 
-  it('keeps text with SQL and JSON syntax as text', async () => {
+  test('keeps text with SQL and JSON syntax as text', async () => {
     const { repository } = await openTestRepository({});
     const note = `'); DROP TABLE vehicles; -- {"é": "\\n"}\n⛽`;
     await repository.saveRecord({ kind: 'fuel', entry: createFuelEntry({ note }) });
     expect((await repository.getGarageRecords()).fuelEntries[0].note).toBe(note);
   });
 
-  it('rejects an entry of an unknown vehicle', async () => {
+  test('rejects an entry of an unknown vehicle', async () => {
     const { repository } = await openTestRepository({});
     const entry = createFuelEntry({ vehicleId: 'unknown' });
     await expect(repository.saveRecord({ kind: 'fuel', entry })).rejects.toThrow(/FOREIGN KEY/);
   });
 
-  it('rolls the entry back when writing its photos fails', async () => {
+  test('rolls the entry back when writing its photos fails', async () => {
     const { repository, adapters } = await openTestRepository({});
     adapters.sqlConnection.failNextWrite(1);
     const record = { kind: 'fuel', entry: createFuelEntry() };
@@ -48,7 +48,7 @@ describe('saveRecord', () => {
     expect((await repository.getGarageRecords()).fuelEntries).toEqual([]);
   });
 
-  it('commits a save that overlaps a failing one', async () => {
+  test('commits a save that overlaps a failing one', async () => {
     const { repository, adapters } = await openTestRepository({});
     const entries = [createFuelEntry(), createFuelEntry()];
     adapters.sqlConnection.failNextWrite();
@@ -58,7 +58,7 @@ describe('saveRecord', () => {
     expect((await repository.getGarageRecords()).fuelEntries).toEqual([entries[1]]);
   });
 
-  it('returns the ids of the photos that an edit removed', async () => {
+  test('returns the ids of the photos that an edit removed', async () => {
     const entry = createFuelEntry();
     const photo = createPhoto({ ownerType: 'fuel', ownerId: entry.id });
     const { repository } = await openTestRepository({ fuelEntries: [entry], photos: [photo] });
@@ -66,7 +66,7 @@ describe('saveRecord', () => {
     expect(result.removedPhotoIds).toEqual([photo.id]);
   });
 
-  it('does not notify subscribers of a failed write', async () => {
+  test('does not notify subscribers of a failed write', async () => {
     const { repository, adapters } = await openTestRepository({});
     const listener = jest.fn();
     repository.subscribe(listener);
@@ -80,13 +80,13 @@ describe('deleteRecord', () => {
   const entry = createServiceEntry();
   const photo = createPhoto({ ownerType: 'service', ownerId: entry.id });
 
-  it('deletes the photo rows of the entry', async () => {
+  test('deletes the photo rows of the entry', async () => {
     const { repository } = await openTestRepository({ serviceEntries: [entry], photos: [photo] });
     await repository.deleteRecord({ kind: 'service', entry });
     expect(await repository.getPhotoIds()).toEqual([]);
   });
 
-  it('is undone by restoreRecord', async () => {
+  test('is undone by restoreRecord', async () => {
     const { repository } = await openTestRepository({ serviceEntries: [entry], photos: [photo] });
     const expectedRecords = await repository.getGarageRecords();
     await repository.restoreRecord(await repository.deleteRecord({ kind: 'service', entry }));
@@ -95,7 +95,7 @@ describe('deleteRecord', () => {
 });
 
 describe('entry order', () => {
-  it('is date, then odometer, then createdAt', async () => {
+  test('is date, then odometer, then createdAt', async () => {
     const entries = [
       createFuelEntry({ date: '2026-01-01', odometer: 900 }),
       createFuelEntry({ date: '2026-01-02', odometer: 100 }),
@@ -108,13 +108,13 @@ describe('entry order', () => {
 });
 
 describe('createIdentity', () => {
-  it('increases createdAt within one millisecond', async () => {
+  test('increases createdAt within one millisecond', async () => {
     const { repository } = await openTestRepository();
     const [first, second] = [repository.createIdentity(), repository.createIdentity()];
     expect(Date.parse(second.createdAt)).toBeGreaterThan(Date.parse(first.createdAt));
   });
 
-  it('increases createdAt after a relaunch with the clock set back', async () => {
+  test('increases createdAt after a relaunch with the clock set back', async () => {
     const entry = createFuelEntry({ createdAt: '2030-01-01T00:00:00.000Z' });
     const { adapters } = await openTestRepository({ fuelEntries: [entry] });
     const repository = await Repository.open(adapters);

@@ -3,7 +3,7 @@ import { openTestRepository } from '../support/openTestRepository';
 
 const reminder = createReminder();
 
-it('rolls the service back when resetting its reminder fails', async () => {
+test('rolls the service back when resetting its reminder fails', async () => {
   const { repository, adapters } = await openTestRepository({ reminders: [reminder] });
   adapters.sqlConnection.failNextWrite(1);
   const record = { kind: 'service', entry: createServiceEntry() };
@@ -16,7 +16,7 @@ it('rolls the service back when resetting its reminder fails', async () => {
   });
 });
 
-it('updates a reminder when its linked service is edited', async () => {
+test('updates a reminder when its linked service is edited', async () => {
   const { repository } = await openTestRepository({ reminders: [reminder] });
   const entry = createServiceEntry({ odometer: 42650 });
   await repository.saveRecord({ kind: 'service', entry }, { completedReminderId: reminder.id });
@@ -24,7 +24,7 @@ it('updates a reminder when its linked service is edited', async () => {
   expect((await repository.getGarageRecords()).reminders[0].lastDoneOdometer).toBe(42560);
 });
 
-it('does not report a reminder again that was already due soon', async () => {
+test('does not report a reminder again that was already due soon', async () => {
   const { repository } = await openTestRepository({
     reminders: [reminder],
     fuelEntries: [createFuelEntry({ odometer: 42600 })],

@@ -15,7 +15,7 @@ import {
 import { openTestRepository } from '../support/openTestRepository';
 
 describe('the current odometer', () => {
-  it.each([
+  test.each([
     ['the starting odometer', { fuelEntries: [createFuelEntry({ odometer: 100 })] }, 42000],
     ['a fill-up', { fuelEntries: [createFuelEntry({ odometer: 43000 })] }, 43000],
     ['a service', { serviceEntries: [createServiceEntry({ odometer: 44000 })] }, 44000],
@@ -30,13 +30,13 @@ describe('the current odometer', () => {
 describe('saveVehicle', () => {
   const records = { fuelEntries: [createFuelEntry()] };
 
-  it('keeps the entries of an edited vehicle', async () => {
+  test('keeps the entries of an edited vehicle', async () => {
     const { repository } = await openTestRepository(records);
     await repository.saveVehicle(createVehicle({ name: 'Renamed' }));
     expect(await repository.getGarageRecords()).toMatchObject(records);
   });
 
-  it('rejects a change of units once the vehicle has entries', async () => {
+  test('rejects a change of units once the vehicle has entries', async () => {
     const { repository } = await openTestRepository(records);
     await expect(repository.saveVehicle(createVehicle({ fuelUnit: 'L' }))).rejects.toThrow(
       /Cannot change the units/,
@@ -44,7 +44,7 @@ describe('saveVehicle', () => {
   });
 });
 
-it('deletes a vehicle with all that belongs to it, and nothing else', async () => {
+test('deletes a vehicle with all that belongs to it, and nothing else', async () => {
   const otherVehicle = createVehicle({ id: 'other' });
   const otherEntry = createFuelEntry({ vehicleId: 'other' });
   const service = createServiceEntry();
@@ -62,7 +62,7 @@ it('deletes a vehicle with all that belongs to it, and nothing else', async () =
   );
 });
 
-it('keeps the currency symbol when the region changes later', async () => {
+test('keeps the currency symbol when the region changes later', async () => {
   const { adapters } = await openTestRepository({});
   const repository = await Repository.open({ ...adapters, region: GERMAN_REGION });
   expect((await repository.getSettings()).currencySymbol).toBe('$');

@@ -24,7 +24,7 @@ function getEconomies(intervals) {
 }
 
 describe('calculateFuelIntervals', () => {
-  it('adds a partial fill-up to the next full one', () => {
+  test('adds a partial fill-up to the next full one', () => {
     const intervals = calculateIntervals(
       { odometer: 10000 },
       { odometer: 10300, volume: 15, fullTank: false },
@@ -33,11 +33,11 @@ describe('calculateFuelIntervals', () => {
     expect(intervals).toMatchObject([{ distance: 800, volume: 48, economy: 100 / 6 }]);
   });
 
-  it('opens no interval with a partial fill-up', () => {
+  test('opens no interval with a partial fill-up', () => {
     expect(calculateIntervals({ odometer: 0, fullTank: false }, { odometer: 300 })).toEqual([]);
   });
 
-  it('skips the interval that a missed fill-up closes and opens the next with it', () => {
+  test('skips the interval that a missed fill-up closes and opens the next with it', () => {
     const intervals = calculateIntervals(
       { odometer: 1000 },
       { odometer: 1300 },
@@ -47,7 +47,7 @@ describe('calculateFuelIntervals', () => {
     expect(getEconomies(intervals)).toEqual([30, 25]);
   });
 
-  it('skips an interval that contains a partial fill-up with missedPrevious', () => {
+  test('skips an interval that contains a partial fill-up with missedPrevious', () => {
     const intervals = calculateIntervals(
       { odometer: 0 },
       { odometer: 100, fullTank: false, missedPrevious: true },
@@ -56,13 +56,13 @@ describe('calculateFuelIntervals', () => {
     expect(intervals).toEqual([]);
   });
 
-  it.each([0, -100])('skips an interval with a distance of %d', (distance) => {
+  test.each([0, -100])('skips an interval with a distance of %d', (distance) => {
     expect(calculateIntervals({ odometer: 500 }, { odometer: 500 + distance })).toEqual([]);
   });
 });
 
 describe('outliers', () => {
-  it.each([
+  test.each([
     [510, null],
     [511, 'high'],
     [100, null],
@@ -73,17 +73,17 @@ describe('outliers', () => {
     );
   });
 
-  it('are not marked among fewer than five intervals', () => {
+  test('are not marked among fewer than five intervals', () => {
     expect(calculateIntervalsFromDistances([300, 300, 300, 900]).at(-1).outlier).toBeNull();
   });
 });
 
 describe('calculateAverageEconomy', () => {
-  it('is 27.5 for equal tanks at 30 and 25', () => {
+  test('is 27.5 for equal tanks at 30 and 25', () => {
     expect(calculateAverageEconomy(calculateIntervalsFromDistances([300, 250]))).toBe(27.5);
   });
 
-  it('weights the intervals by volume', () => {
+  test('weights the intervals by volume', () => {
     const intervals = calculateIntervals(
       { odometer: 0 },
       { odometer: 400, volume: 10 },
@@ -92,13 +92,13 @@ describe('calculateAverageEconomy', () => {
     expect(calculateAverageEconomy(intervals)).toBe(35);
   });
 
-  it('leaves outliers out', () => {
+  test('leaves outliers out', () => {
     expect(
       calculateAverageEconomy(calculateIntervalsFromDistances([300, 300, 300, 300, 900])),
     ).toBe(30);
   });
 
-  it('is null without intervals', () => {
+  test('is null without intervals', () => {
     expect(calculateAverageEconomy([])).toBeNull();
   });
 });
@@ -109,18 +109,18 @@ describe('previewFuelInterval', () => {
     createFuelEntry({ date: '2026-03-01', odometer: 600 }),
   ];
 
-  it('sorts a backdated candidate into the history', () => {
+  test('sorts a backdated candidate into the history', () => {
     const candidate = createFuelEntry({ date: '2026-02-01', odometer: 250 });
     expect(previewFuelInterval(entries, candidate).economy).toBe(25);
   });
 
-  it('replaces the stored version of an edited entry', () => {
+  test('replaces the stored version of an edited entry', () => {
     expect(previewFuelInterval(entries, { ...entries[1], odometer: 700 }).economy).toBe(70);
   });
 });
 
 describe('economy units', () => {
-  it.each([
+  test.each([
     ['mpgUk', 40.4],
     ['mpgUs', 33.6],
     ['lPer100Km', 7.0],
@@ -131,13 +131,13 @@ describe('economy units', () => {
     ).toBeCloseTo(expectedValue, 1);
   });
 
-  it('300 km on 45 kWh is 15 kWh/100km', () => {
+  test('300 km on 45 kWh is 15 kWh/100km', () => {
     expect(
       convertEconomy(300 / 45, { distanceUnit: 'km', fuelUnit: 'kWh' }, 'kwhPer100Km'),
     ).toBeCloseTo(15);
   });
 
-  it.each([
+  test.each([
     ['mi', 'gal', 'auto', 'mpgUs'],
     ['mi', 'L', 'auto', 'mpgUk'],
     ['km', 'L', 'auto', 'lPer100Km'],

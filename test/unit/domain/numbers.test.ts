@@ -5,7 +5,7 @@ import { resolveFuelAmounts } from '@/src/domain/fuelAmounts';
 import { parseNumber } from '@/src/domain/numberParsing';
 
 describe('decimal arithmetic', () => {
-  it.each([
+  test.each([
     [25, 3.199, 79.98],
     [5, 3.199, 16],
     [40.5, 1.799, 72.86],
@@ -13,11 +13,11 @@ describe('decimal arithmetic', () => {
     expect(calculateTotalCost(volume, pricePerUnit)).toBe(expectedTotal);
   });
 
-  it('rounds a decimal half up', () => {
+  test('rounds a decimal half up', () => {
     expect(roundDecimal(1.005, 2)).toBe(1.01);
   });
 
-  it('sums amounts as exactly as integer hundredths do', () => {
+  test('sums amounts as exactly as integer hundredths do', () => {
     fc.assert(
       fc.property(fc.array(fc.nat(99_999_999)), (hundredths) => {
         const expectedSum = hundredths.reduce((sum, value) => sum + value, 0) / 100;
@@ -28,7 +28,7 @@ describe('decimal arithmetic', () => {
 });
 
 describe('parseNumber', () => {
-  it.each([
+  test.each([
     ['40,5', 'quantity', ',', 40.5],
     ['1,799', 'quantity', ',', 1.799],
     ['.5', 'quantity', ',', 0.5],
@@ -46,7 +46,7 @@ describe('parseNumber', () => {
     expect(parseNumber(text, kind, groupingSeparator)).toBe(expected);
   });
 
-  it.each(['', '.', 'abc', '12abc', '-5', '1e3', '1.2.3', '1,,000', '4 2'])(
+  test.each(['', '.', 'abc', '12abc', '-5', '1e3', '1.2.3', '1,,000', '4 2'])(
     'returns null for "%s"',
     (text) => {
       expect(parseNumber(text, 'quantity', ',')).toBeNull();
@@ -55,19 +55,19 @@ describe('parseNumber', () => {
 });
 
 describe('resolveFuelAmounts', () => {
-  it('keeps a price that is within 1% of the total', () => {
+  test('keeps a price that is within 1% of the total', () => {
     expect(
       resolveFuelAmounts({ volume: 10, pricePerUnit: 10.1, totalCost: 100 }).pricePerUnit,
     ).toBe(10.1);
   });
 
-  it('recomputes a price that is more than 1% off the total', () => {
+  test('recomputes a price that is more than 1% off the total', () => {
     expect(
       resolveFuelAmounts({ volume: 10, pricePerUnit: 10.11, totalCost: 100 }).pricePerUnit,
     ).toBe(10);
   });
 
-  it('derives no volume from a price of 0', () => {
+  test('derives no volume from a price of 0', () => {
     expect(resolveFuelAmounts({ volume: null, pricePerUnit: 0, totalCost: 10 }).volume).toBeNull();
   });
 });

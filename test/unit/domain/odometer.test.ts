@@ -6,7 +6,7 @@ const READINGS = [
   { id: 'second', date: '2026-03-10', odometer: 7000 },
 ];
 
-it.each([
+test.each([
   ['between its neighbours', '2026-03-05', 6500, undefined],
   ['lower than an earlier entry', '2026-03-05', 5999, 'lowerThanEarlier'],
   ['higher than a later entry', '2026-03-05', 7001, 'higherThanLater'],
@@ -23,7 +23,7 @@ it.each([
   );
 });
 
-it('ignores the stored version of the entry being edited', () => {
+test('ignores the stored version of the entry being edited', () => {
   expect(
     findOdometerWarning(
       READINGS,
@@ -33,7 +33,7 @@ it('ignores the stored version of the entry being edited', () => {
   ).toBeNull();
 });
 
-it('compares a first entry with the starting odometer for a large increase', () => {
+test('compares a first entry with the starting odometer for a large increase', () => {
   const candidate = { id: 'new', date: '2026-01-02', odometer: 50000 };
   expect(findOdometerWarning([], candidate, START_READING).kind).toBe('largeIncrease');
 });

@@ -18,7 +18,7 @@ function createYearlyReminder(overrides) {
 }
 
 describe('status', () => {
-  it.each([
+  test.each([
     [42499, 'ok'],
     [42500, 'dueSoon'],
     [43000, 'overdue'],
@@ -28,7 +28,7 @@ describe('status', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['2026-10-31', 'ok'],
     ['2026-11-01', 'dueSoon'],
     ['2026-12-01', 'overdue'],
@@ -38,7 +38,7 @@ describe('status', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['date', { lastDoneOdometer: 41000, lastDoneDate: '2025-01-01' }],
     ['distance', { lastDoneOdometer: 30000, lastDoneDate: TODAY }],
   ])('follows the %s when only that is overdue', (expectedKind, overrides) => {
@@ -48,12 +48,12 @@ describe('status', () => {
 });
 
 describe('resetReminder', () => {
-  it('ignores a service before the last one', () => {
+  test('ignores a service before the last one', () => {
     const reminder = createReminder();
     expect(resetReminder(reminder, createServiceEntry({ odometer: 37000 }))).toEqual(reminder);
   });
 
-  it('does not move the odometer back when only the date is later', () => {
+  test('does not move the odometer back when only the date is later', () => {
     const reminder = createReminder({ intervalMonths: 6, lastDoneDate: '2026-01-01' });
     expect(resetReminder(reminder, createServiceEntry({ odometer: 37000 }))).toMatchObject({
       lastDoneOdometer: 38000,
@@ -61,7 +61,7 @@ describe('resetReminder', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['insurance', '2026-11-15', '2027-12-01'],
     ['registration', '2026-11-15', '2027-12-01'],
     ['insurance', '2026-12-20', '2027-12-20'],
@@ -73,7 +73,7 @@ describe('resetReminder', () => {
 });
 
 describe('applyServiceEdit', () => {
-  it('follows a corrected odometer downwards', () => {
+  test('follows a corrected odometer downwards', () => {
     const service = createServiceEntry({ odometer: 426500 });
     const reminder = resetReminder(createReminder(), service);
     expect(
@@ -81,7 +81,7 @@ describe('applyServiceEdit', () => {
     ).toBe(42650);
   });
 
-  it('keeps the anniversary when an early payment is edited', () => {
+  test('keeps the anniversary when an early payment is edited', () => {
     const service = createServiceEntry({ date: '2026-11-15' });
     const reminder = resetReminder(createYearlyReminder({ type: 'insurance' }), service);
     expect(applyServiceEdit(reminder, service, { ...service, date: '2026-11-10' })).toEqual(
@@ -99,11 +99,11 @@ describe('estimateDueDate', () => {
     return estimateDueDate(getReminderState(reminder, CONTEXT), readings, TODAY);
   }
 
-  it('extrapolates the daily distance', () => {
+  test('extrapolates the daily distance', () => {
     expect(estimateFromReadings('2026-10-10', 40600)).toBe('2026-11-03');
   });
 
-  it.each([
+  test.each([
     ['under 14 days of history', '2026-10-11', 40600],
     ['no second recent reading', '2025-01-01', 30000],
     ['no distance covered', '2026-09-01', 42000],
@@ -111,13 +111,13 @@ describe('estimateDueDate', () => {
     expect(estimateFromReadings(firstDate, firstOdometer)).toBeNull();
   });
 
-  it('is null when the month interval ends first', () => {
+  test('is null when the month interval ends first', () => {
     const reminder = createReminder({ intervalMonths: 1, lastDoneDate: '2026-10-01' });
     expect(estimateFromReadings('2026-10-10', 40600, reminder)).toBeNull();
   });
 });
 
-it('offers no new reminder for a type that does not recur', () => {
+test('offers no new reminder for a type that does not recur', () => {
   expect(
     findReminderOffers(createServiceEntry({ types: ['repair', 'tires'] }), []).uncoveredTypes,
   ).toEqual(['tires']);

@@ -10,7 +10,7 @@ function createFormatter(region, settings) {
   return new Formatter(region, { currencySymbol: '$', economyDisplay: 'auto', ...settings });
 }
 
-it.each([
+test.each([
   [US_REGION, '$', '$1,234,567.50'],
   [GERMAN_REGION, '€', '€1.234.567,50'],
   [US_REGION, 'Kč', 'Kč\u00a01,234,567.50'],
@@ -21,13 +21,13 @@ it.each([
   },
 );
 
-it('keeps the price per litre when economy is shown as MPG UK', () => {
+test('keeps the price per litre when economy is shown as MPG UK', () => {
   const formatter = createFormatter(US_REGION, { currencySymbol: '£', economyDisplay: 'mpgUk' });
   const units = { distanceUnit: 'mi', fuelUnit: 'L' };
   expect(formatter.formatUnitPrice(calculateUnitPrice(58.36, 40), units)).toBe('£1.459 / L');
 });
 
-it.each([
+test.each([
   ['distance', 100],
   ['money', 100],
   ['price', 1000],

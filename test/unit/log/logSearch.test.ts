@@ -11,21 +11,21 @@ describe('searchRecords', () => {
   });
   const index = buildSearchIndex([{ kind: 'service', entry }]);
 
-  it.each(['batt', "soren's", 'STRASSE', '(agm', ' battery  new '])('matches "%s"', (query) => {
+  test.each(['batt', "soren's", 'STRASSE', '(agm', ' battery  new '])('matches "%s"', (query) => {
     expect(searchRecords(index, query)).toHaveLength(1);
   });
 
-  it.each(['battery oil', '.*'])('does not match "%s"', (query) => {
+  test.each(['battery oil', '.*'])('does not match "%s"', (query) => {
     expect(searchRecords(index, query)).toEqual([]);
   });
 });
 
 describe('findRecentValues', () => {
-  it('returns distinct values, newest first', () => {
+  test('returns distinct values, newest first', () => {
     expect(findRecentValues(['North', 'South', null, 'North'], '')).toEqual(['North', 'South']);
   });
 
-  it('narrows to the typed text', () => {
+  test('narrows to the typed text', () => {
     expect(findRecentValues(['North', 'South'], 'so')).toEqual(['South']);
   });
 });
