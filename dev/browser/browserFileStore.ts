@@ -69,9 +69,6 @@ export const browserFileStore: FileStore = {
       close: () => writeBlob(uri, new Blob(chunks)),
     };
   },
-  async copyFile(sourceUri, destinationUri) {
-    await writeBlob(destinationUri, await readBlob(sourceUri));
-  },
   async moveFile(sourceUri, destinationUri) {
     await writeBlob(destinationUri, await readBlob(sourceUri));
     await deleteFile(sourceUri);

@@ -44,7 +44,6 @@ export function injectFaults(query: URLSearchParams, adapters: DeviceAdapters): 
       ...fileStore,
       writeBytes: injectFault('file', fileStore.writeBytes),
       openWriter: injectFault('file', fileStore.openWriter),
-      copyFile: injectFault('file', fileStore.copyFile),
       moveFile: injectFault('file', fileStore.moveFile),
     },
     photoPicker: {

@@ -25,7 +25,7 @@ export type FileWriter = {
   close(): Promise<void>;
 };
 
-/** Writing, copying and moving create the destination directory and replace an existing file. */
+/** Writing and moving create the destination directory and replace an existing file. */
 export type FileStore = {
   /** The result is valid for this launch only and must not be stored. */
   getUri(directory: StorageDirectory, fileName: string): string;
@@ -38,7 +38,6 @@ export type FileStore = {
   readBytes(uri: string, range?: { offset: number; length: number }): Promise<Uint8Array>;
   writeBytes(uri: string, bytes: Uint8Array): Promise<void>;
   openWriter(uri: string): Promise<FileWriter>;
-  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Does nothing when the file is missing. */
   deleteFile(uri: string): Promise<void>;

@@ -62,9 +62,6 @@ export function createExpoFileStore(storageName: string): FileStore {
       }
     },
     openWriter,
-    async copyFile(sourceUri, destinationUri) {
-      await new File(sourceUri).copy(prepareDestination(destinationUri), { overwrite: true });
-    },
     async moveFile(sourceUri, destinationUri) {
       await new File(sourceUri).move(prepareDestination(destinationUri), { overwrite: true });
     },

@@ -4,7 +4,7 @@ import { createFailureInjector } from './failureInjector';
 export function createFakeFileStore() {
   const files = new Map();
   let rootUri = 'file:///container-1';
-  const { countWrite, failNextWrite } = createFailureInjector('file write, copy, move or delete');
+  const { countWrite, failNextWrite } = createFailureInjector('file write, move or delete');
 
   function getUri(directory, fileName) {
     return `${rootUri}/${directory}/${fileName}`;
@@ -26,7 +26,6 @@ export function createFakeFileStore() {
     writeBytes,
     getDisplayUri: async (uri) => (files.has(uri) ? uri : null),
     getFileSize: async (uri) => files.get(uri)?.length ?? null,
-    copyFile: async (sourceUri, destinationUri) => writeBytes(destinationUri, getBytes(sourceUri)),
     async listFileNames(directory) {
       const prefix = getUri(directory, '');
       const uris = [...files.keys()].filter((uri) => uri.startsWith(prefix));

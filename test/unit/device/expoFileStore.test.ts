@@ -44,18 +44,18 @@ test.each([
   expect(await fileStore.readBytes(stagedUri, range)).toEqual(Uint8Array.from(expectedBytes));
 });
 
-describe.each(['copyFile', 'moveFile'])('%s', (methodName) => {
+describe('moveFile', () => {
   beforeEach(() => fileStore.writeBytes(stagedUri, Uint8Array.of(7)));
 
   test('creates the destination directory', async () => {
-    await fileStore[methodName](stagedUri, photoUri);
+    await fileStore.moveFile(stagedUri, photoUri);
 
     expect(await fileStore.listFileNames('photos')).toEqual(['photo.jpg']);
   });
 
   test('replaces an existing destination', async () => {
     await fileStore.writeBytes(photoUri, Uint8Array.of(1, 2));
-    await fileStore[methodName](stagedUri, photoUri);
+    await fileStore.moveFile(stagedUri, photoUri);
 
     expect(await fileStore.readBytes(photoUri)).toEqual(Uint8Array.of(7));
   });
