@@ -36,7 +36,8 @@ export type ReminderState = {
 const DUE_SOON_DAYS = 30;
 const STATUS_PRIORITIES: Record<ReminderStatus, number> = { ok: 0, dueSoon: 1, overdue: 2 };
 
-export function calculateDueOdometer(lastDoneOdometer: number, intervalDistance: number): number {
+export function getDueOdometer({ lastDoneOdometer, intervalDistance }: Reminder): number | null {
+  if (lastDoneOdometer === null || intervalDistance === null) return null;
   return roundDistance(lastDoneOdometer + intervalDistance);
 }
 
@@ -51,18 +52,18 @@ function getStatus(remaining: number, dueSoonThreshold: number): ReminderStatus 
 }
 
 function getDistanceDeadline(
-  { lastDoneOdometer, intervalDistance }: Reminder,
+  reminder: Reminder,
   context: ReminderContext,
 ): DistanceDeadline | null {
-  if (lastDoneOdometer === null || intervalDistance === null) return null;
-  const dueOdometer = calculateDueOdometer(lastDoneOdometer, intervalDistance);
+  const dueOdometer = getDueOdometer(reminder);
+  if (reminder.intervalDistance === null || dueOdometer === null) return null;
   const remainingDistance = roundDistance(dueOdometer - context.currentOdometer);
   return {
     kind: 'distance',
     dueOdometer,
     remainingDistance,
     status: getStatus(remainingDistance, context.dueSoonDistance),
-    progress: 1 - remainingDistance / intervalDistance,
+    progress: 1 - remainingDistance / reminder.intervalDistance,
   };
 }
 

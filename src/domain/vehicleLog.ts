@@ -1,6 +1,7 @@
 import { calculateFuelIntervals, type FuelInterval } from './economy';
-import type { Photo, VehicleHistory } from './entities';
+import type { VehicleHistory } from './entities';
 import { buildLogRecords, type LogRecord } from './logRecords';
+import { createPhotoLookup, type PhotoLookup } from './photoLookup';
 
 /** A vehicle's history with the derived values that several screens share. */
 export type VehicleLog = VehicleHistory & {
@@ -8,17 +9,10 @@ export type VehicleLog = VehicleHistory & {
   records: LogRecord[];
   /** Oldest first. */
   intervals: FuelInterval[];
+  /** Keyed by the id of the fill-up that closes the interval. */
   intervalsByEntryId: Map<string, FuelInterval>;
-  photosByOwnerId: Map<string, Photo[]>;
+  getPhotos: PhotoLookup;
 };
-
-function groupPhotosByOwnerId(photos: readonly Photo[]): Map<string, Photo[]> {
-  const photosByOwnerId = new Map<string, Photo[]>();
-  for (const photo of photos) {
-    photosByOwnerId.set(photo.ownerId, [...(photosByOwnerId.get(photo.ownerId) ?? []), photo]);
-  }
-  return photosByOwnerId;
-}
 
 export function buildVehicleLog(history: VehicleHistory): VehicleLog {
   const intervals = calculateFuelIntervals(history.fuelEntries);
@@ -27,6 +21,6 @@ export function buildVehicleLog(history: VehicleHistory): VehicleLog {
     records: buildLogRecords(history),
     intervals,
     intervalsByEntryId: new Map(intervals.map((interval) => [interval.closingEntryId, interval])),
-    photosByOwnerId: groupPhotosByOwnerId(history.photos),
+    getPhotos: createPhotoLookup(history.photos),
   };
 }

@@ -33,3 +33,8 @@ export function formatLongDate(date: LocalDate): string {
 export function formatMonthYear(date: LocalDate): string {
   return format(parseLocalDate(date), 'MMMM yyyy');
 }
+
+/** "Oct 2026" */
+export function formatShortMonthYear(date: LocalDate): string {
+  return format(parseLocalDate(date), 'MMM yyyy');
+}

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { PhotoAttachment } from '@/src/domain/entities';
+import type { RecordKind } from '@/src/domain/logRecords';
 import type { ServiceType } from '@/src/domain/serviceTypes';
 
 export type VehicleTabParams = {
@@ -29,7 +30,7 @@ export type RootStackParams = {
   // These screens work on the selected vehicle; see `selectVehicle`.
   VehicleHome: NavigatorScreenParams<VehicleTabParams> | undefined;
   EditVehicle: undefined;
-  RecordDetail: { entryId: string };
+  RecordDetail: { kind: RecordKind; entryId: string };
   FuelEntryForm: { entryId?: string };
   ServiceEntryForm: { entryId?: string; completedReminderId?: string };
   OdometerEntryForm: { entryId?: string };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addFuelEntry, getRecordRowLabels, renderVehicleHome } from '../support/appFlows';
-import { createFuelEntry, createServiceEntry } from '../support/factories';
+import { createFuelEntry, createPhoto, createServiceEntry } from '../support/factories';
 import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 const RECORDS = {
@@ -109,5 +109,27 @@ describe('Record Detail', () => {
     await renderVehicleHome({ fuelEntries });
     await pressButton(/^Fill-up.*Oct 24/);
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+});
+
+describe('a fill-up that has the id of a service, as a backup allows', () => {
+  const records = {
+    fuelEntries: [createFuelEntry({ id: '1' })],
+    serviceEntries: [createServiceEntry({ id: '1' })],
+    photos: [createPhoto({ ownerType: 'service', ownerId: '1' })],
+  };
+
+  test('opens its own Record Detail', async () => {
+    await renderVehicleHome(records);
+
+    await pressButton(/^Fill-up ·/);
+
+    expect(screen.getByRole('button', { name: 'Delete fill-up' })).toBeVisible();
+  });
+
+  test('does not show the photos of the service', async () => {
+    await renderVehicleHome(records);
+
+    expect(screen.getByRole('button', { name: /^Fill-up ·/ })).not.toHaveAccessibleName(/photo/);
   });
 });

@@ -1,10 +1,9 @@
 import type { Repository } from '@/src/database/Repository';
 import type { FileStore } from '@/src/device/DeviceAdapters';
-import {
-  createPhotoIdLookup,
-  filterRecordsByVehicle,
-  getDueOdometer,
-} from '@/src/features/export/exportRecords';
+import type { Photo } from '@/src/domain/entities';
+import { filterRecordsByVehicle } from '@/src/domain/garageRecords';
+import { createPhotoLookup } from '@/src/domain/photoLookup';
+import { getDueOdometer } from '@/src/domain/reminderStatus';
 import { getPhotoUri } from '@/src/features/photos/photoFiles';
 import { type ProgressCallback, yieldToEventLoop } from '@/src/lib/progress';
 import { writeZipArchive } from '@/src/lib/zip/writeZip';
@@ -35,7 +34,12 @@ export async function createBackup(
 
 /** Adds the derived fields, which are for other readers of the file. The import ignores them. */
 function buildJsonDocument({ records, ...metadata }: Backup): object {
-  const getPhotoIds = createPhotoIdLookup(records.photos);
+  const getPhotos = createPhotoLookup(records.photos);
+
+  function getPhotoIds(ownerType: Photo['ownerType'], ownerId: string): string[] {
+    return getPhotos(ownerType, ownerId).map((photo) => photo.id);
+  }
+
   return {
     schemaVersion: BACKUP_SCHEMA_VERSION,
     ...metadata,

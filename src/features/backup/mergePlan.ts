@@ -5,7 +5,7 @@ import {
   type Reminder,
   type Settings,
 } from '@/src/domain/entities';
-import { collectIds, indexById } from '@/src/features/export/exportRecords';
+import { collectIds, indexById } from '@/src/domain/garageRecords';
 
 import type { Backup } from './backupFormat';
 import { reconcileUnits } from './reconcileUnits';

@@ -1,4 +1,5 @@
 import type { GarageRecords, Vehicle } from '@/src/domain/entities';
+import { collectIds, indexById } from '@/src/domain/garageRecords';
 import {
   convertFuelEntry,
   convertOdometerEntry,
@@ -7,7 +8,6 @@ import {
   convertVehicle,
 } from '@/src/domain/unitConversion';
 import { canConvertVolume, type VehicleUnits } from '@/src/domain/units';
-import { collectIds, indexById } from '@/src/features/export/exportRecords';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 
 import { ENTRY_LIST_NAMES } from './backupFormat';

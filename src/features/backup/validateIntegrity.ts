@@ -1,5 +1,5 @@
 import type { GarageRecords } from '@/src/domain/entities';
-import { collectIds, collectPhotoOwnerIds, indexById } from '@/src/features/export/exportRecords';
+import { collectIds, collectPhotoOwnerIds, indexById } from '@/src/domain/garageRecords';
 
 import { createRecordError } from './backupErrors';
 import { ENTRY_LIST_NAMES, RECORD_LIST_NAMES, type RecordListName } from './backupFormat';

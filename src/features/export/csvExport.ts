@@ -4,13 +4,14 @@ import { ECONOMY_UNIT_LABELS } from '@/src/constants/wording';
 import { roundDecimal } from '@/src/domain/decimal';
 import { calculateFuelIntervals } from '@/src/domain/economy';
 import type { GarageRecords, Settings, Vehicle, VehicleRecords } from '@/src/domain/entities';
+import { filterRecordsByVehicle } from '@/src/domain/garageRecords';
 import { type DateRange, isDateInRange, type LocalDate } from '@/src/domain/localDate';
-import { getDueDate } from '@/src/domain/reminderStatus';
+import { createPhotoLookup } from '@/src/domain/photoLookup';
+import { getDueDate, getDueOdometer } from '@/src/domain/reminderStatus';
 import { convertEconomy, getEconomyUnit } from '@/src/domain/units';
 
 import { CSV_HEADERS, type CsvKind } from './csvColumns';
 import { FORMULA_PATTERN } from './csvFormulaEscape';
-import { createPhotoIdLookup, filterRecordsByVehicle, getDueOdometer } from './exportRecords';
 
 type CsvRow<Kind extends CsvKind> = Record<keyof (typeof CSV_HEADERS)[Kind], unknown>;
 
@@ -26,7 +27,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 function buildFuelRows(source: RowSource): CsvRow<'fuelEntries'>[] {
   const { vehicle, settings, fuelEntries } = source;
-  const getPhotoIds = createPhotoIdLookup(source.photos);
+  const getPhotos = createPhotoLookup(source.photos);
   const economyUnit = getEconomyUnit(vehicle, settings.economyDisplay);
   // Uses all fill-ups, because an interval can open before the date range.
   const economyByEntryId = new Map(
@@ -42,7 +43,7 @@ function buildFuelRows(source: RowSource): CsvRow<'fuelEntries'>[] {
     currencySymbol: settings.currencySymbol,
     economy: economyByEntryId.get(entry.id),
     economyUnit: ECONOMY_UNIT_LABELS[economyUnit],
-    photoCount: getPhotoIds('fuel', entry.id).length,
+    photoCount: getPhotos('fuel', entry.id).length,
     ...entry,
     totalCost: entry.totalCost.toFixed(2),
   }));
@@ -50,12 +51,12 @@ function buildFuelRows(source: RowSource): CsvRow<'fuelEntries'>[] {
 
 function buildServiceRows(source: RowSource): CsvRow<'serviceEntries'>[] {
   const { vehicle, settings, serviceEntries } = source;
-  const getPhotoIds = createPhotoIdLookup(source.photos);
+  const getPhotos = createPhotoLookup(source.photos);
   return serviceEntries.filter(source.isInRange).map((entry) => ({
     vehicleName: vehicle.name,
     distanceUnit: vehicle.distanceUnit,
     currencySymbol: settings.currencySymbol,
-    photoCount: getPhotoIds('service', entry.id).length,
+    photoCount: getPhotos('service', entry.id).length,
     ...entry,
     types: entry.types.join(', '),
     cost: entry.cost.toFixed(2),

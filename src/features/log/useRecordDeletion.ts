@@ -20,13 +20,17 @@ const RETRY_UNDO_QUESTION = {
   cancelLabel: 'Leave deleted',
 };
 
-function describeConsequences(entryId: string, { photosByOwnerId, reminders }: VehicleLog): string {
+function describeConsequences(
+  { kind, entry }: LogRecord,
+  { getPhotos, reminders }: VehicleLog,
+): string {
   const reminderSentences = reminders
-    .filter((reminder) => reminder.linkedServiceId === entryId)
+    .filter((reminder) => kind === 'service' && reminder.linkedServiceId === entry.id)
     .map((reminder) => `The “${reminder.title}” reminder stays as it is.`);
-  const removalSentence = photosByOwnerId.has(entryId)
-    ? 'It will be removed from your log, with its photos.'
-    : 'It will be removed from your log.';
+  const removalSentence =
+    getPhotos(kind, entry.id).length > 0
+      ? 'It will be removed from your log, with its photos.'
+      : 'It will be removed from your log.';
   return [removalSentence, ...reminderSentences].join(' ');
 }
 
@@ -55,7 +59,7 @@ export function useRecordDeletion(record: LogRecord): () => Promise<void> {
   async function deleteRecord(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete this ${kindLabel.toLowerCase()}?`,
-      message: describeConsequences(record.entry.id, vehicleLog),
+      message: describeConsequences(record, vehicleLog),
       confirmLabel: 'Delete',
       confirmStyle: 'destructive',
     });

@@ -40,7 +40,7 @@ export type ServiceHistory = {
 
 /** Excludes insurance, registration and parking, which are not work on the vehicle. */
 export function buildServiceHistory(
-  { vehicle, currentOdometer, serviceEntries, reminders, photosByOwnerId }: VehicleLog,
+  { vehicle, currentOdometer, serviceEntries, reminders, getPhotos }: VehicleLog,
   options: ServiceHistoryOptions,
   context: Omit<ReminderContext, 'currentOdometer'>,
 ): ServiceHistory {
@@ -54,11 +54,11 @@ export function buildServiceHistory(
     options,
     today: context.today,
     vehicle,
-    vehiclePhoto: photosByOwnerId.get(vehicle.id)?.[0] ?? null,
+    vehiclePhoto: getPhotos('vehicle', vehicle.id)[0] ?? null,
     currentOdometer,
     services,
     receipts: services.flatMap((service) =>
-      (photosByOwnerId.get(service.id) ?? []).map((photo) => ({ photo, service })),
+      getPhotos('service', service.id).map((photo) => ({ photo, service })),
     ),
     reminderStates: getReminderStates(
       reminders.filter((reminder) => !isExpenseOnly([reminder.type])),

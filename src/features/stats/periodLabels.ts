@@ -1,18 +1,11 @@
-import { format } from 'date-fns/format';
-
-import {
-  type DateRange,
-  getMonthStart,
-  type LocalDate,
-  parseLocalDate,
-} from '@/src/domain/localDate';
+import { type DateRange, getMonthStart, type LocalDate } from '@/src/domain/localDate';
 import { BAR_COUNTS, type StatsPeriod } from '@/src/domain/stats/periods';
-import { formatMonthDay, formatMonthYear, formatShortDate } from '@/src/lib/dateFormatting';
-
-/** "Oct 2026" */
-export function formatShortMonthYear(date: LocalDate): string {
-  return format(parseLocalDate(date), 'MMM yyyy');
-}
+import {
+  formatMonthDay,
+  formatMonthYear,
+  formatShortDate,
+  formatShortMonthYear,
+} from '@/src/lib/dateFormatting';
 
 /** "12 months" */
 export function formatChartDuration(period: StatsPeriod): string {

@@ -9,13 +9,13 @@ import { PickerRow } from '@/src/components/common/form/PickerRow';
 import { Notice } from '@/src/components/common/Notice';
 import { SegmentedControl } from '@/src/components/common/SegmentedControl';
 import type { GarageRecords } from '@/src/domain/entities';
+import { filterRecordsByVehicle } from '@/src/domain/garageRecords';
 import { useDialogs } from '@/src/hooks/useDialogs';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { useAdapters, useRepository } from '@/src/providers/ServicesProvider';
 
 import { CSV_KINDS } from '../csvColumns';
-import { filterRecordsByVehicle } from '../exportRecords';
 import { EXPORT_FAILED_MESSAGE } from '../shareExportFile';
 import { type ExportOptions, shareRecords, supportsDateRange } from '../shareRecords';
 import { ExportContents, getKindLabels } from './ExportContents';

@@ -30,14 +30,14 @@ export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>)
   const today = useToday();
   const formatter = useFormatter();
   const currencySymbol = useSettingsStore((settings) => settings.currencySymbol);
-  const { vehicle, fuelEntries, photosByOwnerId } = useVehicleLog();
+  const { vehicle, fuelEntries, getPhotos } = useVehicleLog();
   const wording = getFuelWording(vehicle.fuelUnit);
   const storedEntry = fuelEntries.find(({ id }) => id === route.params.entryId);
 
   const { form, photoSectionProps, submitForm, finishForm } = usePhotoForm(
     createFuelFormSchema(region, today, storedEntry),
     getFuelFormValues(storedEntry, today, formatter),
-    { storedPhotos: storedEntry && photosByOwnerId.get(storedEntry.id) },
+    { storedPhotos: storedEntry && getPhotos('fuel', storedEntry.id) },
   );
   const { identity, saveRecord } = useRecordSaver({
     storedEntry,

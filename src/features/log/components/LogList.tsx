@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 
 import { SectionHeading } from '@/src/components/common/SectionHeading';
 import { FLOATING_PILL_CLEARANCE } from '@/src/constants/layout';
+import type { LogRecord } from '@/src/domain/logRecords';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { formatMonthYear } from '@/src/lib/dateFormatting';
 import { useRootNavigation } from '@/src/navigation/routes';
@@ -14,16 +15,16 @@ import { RecordRow } from './RecordRow';
 type Props = { rows: LogRow[]; header?: ReactElement; ref: Ref<FlashListRef<LogRow>> };
 
 function getRowKey(row: LogRow): string {
-  return row.kind === 'month' ? row.monthStart : row.entry.id;
+  return row.kind === 'month' ? row.monthStart : `${row.kind}/${row.entry.id}`;
 }
 
 export function LogList({ rows, header, ref }: Props): ReactElement {
   const navigation = useRootNavigation();
   const formatter = useFormatter();
-  const { vehicle, intervalsByEntryId, photosByOwnerId } = useVehicleLog();
+  const { vehicle, intervalsByEntryId, getPhotos } = useVehicleLog();
 
-  function openRecord(entryId: string): void {
-    navigation.navigate('RecordDetail', { entryId });
+  function openRecord({ kind, entry }: LogRecord): void {
+    navigation.navigate('RecordDetail', { kind, entryId: entry.id });
   }
 
   function renderRow({ item: row }: { item: LogRow }): ReactElement {
@@ -39,8 +40,8 @@ export function LogList({ rows, header, ref }: Props): ReactElement {
       <RecordRow
         record={row}
         units={vehicle}
-        interval={intervalsByEntryId.get(row.entry.id)}
-        photoCount={photosByOwnerId.get(row.entry.id)?.length}
+        interval={row.kind === 'fuel' ? intervalsByEntryId.get(row.entry.id) : undefined}
+        photoCount={getPhotos(row.kind, row.entry.id).length}
         onPress={openRecord}
       />
     );

@@ -22,7 +22,7 @@ type Props = {
   /** The interval that this fill-up closes. */
   interval?: FuelInterval;
   photoCount?: number;
-  onPress?(entryId: string): void;
+  onPress?(record: LogRecord): void;
 };
 
 function getRecordTitle({ record: { kind, entry }, units }: Props, formatter: Formatter): string {
@@ -62,7 +62,7 @@ export function RecordRow(props: Props): ReactElement {
     <Pressable
       role={onPress ? 'button' : 'group'}
       aria-label={Object.values(texts).filter(Boolean).join(', ')}
-      onPress={() => onPress?.(record.entry.id)}
+      onPress={() => onPress?.(record)}
       className={`min-h-16 flex-row items-center gap-3 border-b border-border bg-surface px-4 py-2.5 ${onPress ? 'active:bg-surface-muted' : ''}`}
     >
       <IconTile icon={icon} tone={tone} />

@@ -25,7 +25,7 @@ const FORM_ROUTES = {
 
 function RecordDetail({ record }: { record: LogRecord }): ReactElement {
   const navigation = useRootNavigation();
-  const { vehicle, photosByOwnerId } = useVehicleLog();
+  const { vehicle, getPhotos } = useVehicleLog();
   const deleteRecord = useRecordDeletion(record);
   const { kindLabel } = getRecordAppearance(record, vehicle);
   const { kind, entry } = record;
@@ -50,7 +50,7 @@ function RecordDetail({ record }: { record: LogRecord }): ReactElement {
             <AppText selectable>{entry.notes}</AppText>
           </Card>
         )}
-        <PhotoCard photos={photosByOwnerId.get(entry.id) ?? []} />
+        <PhotoCard photos={getPhotos(kind, entry.id)} />
         {kind === 'service' && <ReminderOffers service={entry} />}
         <Button
           label={`Delete ${kindLabel.toLowerCase()}`}
@@ -65,9 +65,10 @@ function RecordDetail({ record }: { record: LogRecord }): ReactElement {
 }
 
 export function RecordDetailScreen({ route }: RootScreenProps<'RecordDetail'>): ReactElement {
-  const { entryId } = route.params;
+  const { kind, entryId } = route.params;
   const { records } = useVehicleLog();
-  const record = useRetainedValue(records.findLast(({ entry }) => entry.id === entryId) ?? null);
-  if (!record) throw new Error(`Record not found: entryId=${entryId}`);
+  const storedRecord = records.findLast((item) => item.kind === kind && item.entry.id === entryId);
+  const record = useRetainedValue(storedRecord ?? null);
+  if (!record) throw new Error(`Record not found: kind=${kind}, entryId=${entryId}`);
   return <RecordDetail record={record} />;
 }

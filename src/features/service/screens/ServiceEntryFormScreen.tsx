@@ -34,7 +34,7 @@ export function ServiceEntryFormScreen({
   const { region } = useAdapters();
   const today = useToday();
   const formatter = useFormatter();
-  const { vehicle, serviceEntries, reminders, currentOdometer, photosByOwnerId } = useVehicleLog();
+  const { vehicle, serviceEntries, reminders, currentOdometer, getPhotos } = useVehicleLog();
   const storedEntry = serviceEntries.find(({ id }) => id === entryId);
   const reminder = reminders.find(({ id }) => id === completedReminderId);
   const initialEntry = reminder ? prefillFromReminder(reminder, currentOdometer) : storedEntry;
@@ -42,7 +42,7 @@ export function ServiceEntryFormScreen({
   const { form, photoSectionProps, submitForm, finishForm } = usePhotoForm(
     createServiceFormSchema(region, today, storedEntry),
     getServiceFormValues(initialEntry, today, formatter),
-    { storedPhotos: storedEntry && photosByOwnerId.get(storedEntry.id) },
+    { storedPhotos: storedEntry && getPhotos('service', storedEntry.id) },
   );
   const { identity, saveRecord } = useRecordSaver({
     storedEntry,

@@ -8,10 +8,8 @@ import {
 } from '@/src/domain/localDate';
 import type { StatsPeriod } from '@/src/domain/stats/periods';
 import type { CostBar } from '@/src/domain/stats/periodStats';
-import { formatMonthDay } from '@/src/lib/dateFormatting';
+import { formatMonthDay, formatShortMonthYear } from '@/src/lib/dateFormatting';
 import type { Formatter } from '@/src/lib/formatter';
-
-import { formatShortMonthYear } from '../periodLabels';
 
 const MAGNITUDES = [
   { divisor: 1e9, suffix: 'B' },

@@ -28,7 +28,9 @@ export function IntervalRow({ label, icon, tone, interval, units }: Props): Reac
     <Pressable
       role="button"
       aria-label={`${label}, ${economyText}, ${dateText}`}
-      onPress={() => navigation.navigate('RecordDetail', { entryId: interval.closingEntryId })}
+      onPress={() =>
+        navigation.navigate('RecordDetail', { kind: 'fuel', entryId: interval.closingEntryId })
+      }
       className="min-h-11 flex-row items-center gap-3 active:opacity-60"
     >
       <IconTile icon={icon} tone={tone} />

@@ -11,8 +11,8 @@ import { useToday } from '@/src/providers/TodayProvider';
 import { formatBarTitle, formatChartDuration, formatChartTitle } from '../periodLabels';
 import { CategoryCard } from './CategoryCard';
 import { CostCard } from './CostCard';
-import { EconomyCard } from './EconomyCard';
-import { PriceCard } from './PriceCard';
+import { EconomyTrendCard } from './EconomyTrendCard';
+import { PriceTrendCard } from './PriceTrendCard';
 import { SummaryCards } from './SummaryCards';
 
 type Props = { log: VehicleLog };
@@ -67,7 +67,7 @@ export function PeriodCards({ log }: Props): ReactElement {
       <SummaryCards summary={summary} units={vehicle} />
       {stats.recordCount > 0 && (
         <>
-          <EconomyCard
+          <EconomyTrendCard
             trend={stats.economyTrend}
             outliers={stats.outliers}
             period={period}
@@ -81,7 +81,7 @@ export function PeriodCards({ log }: Props): ReactElement {
               fuelUnit={vehicle.fuelUnit}
             />
           )}
-          <PriceCard trend={stats.priceTrend} period={period} units={vehicle} />
+          <PriceTrendCard trend={stats.priceTrend} period={period} units={vehicle} />
         </>
       )}
     </>

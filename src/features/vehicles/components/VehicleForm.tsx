@@ -36,7 +36,7 @@ export function VehicleForm({ vehicleLog, initialUnits }: Props): ReactElement {
   const { form, photoSectionProps, submitForm, finishForm } = usePhotoForm(
     createVehicleFormSchema(region, useToday()),
     getVehicleFormValues(vehicle ?? initialUnits, useFormatter()),
-    { storedPhotos: vehicleLog?.photosByOwnerId.get(id), maxCount: 1 },
+    { storedPhotos: vehicleLog?.getPhotos('vehicle', id), maxCount: 1 },
   );
 
   function returnToGarage(): void {

@@ -1,7 +1,4 @@
-import type { GarageRecords, Photo, Reminder } from '@/src/domain/entities';
-import { calculateDueOdometer } from '@/src/domain/reminderStatus';
-
-type PhotoIdLookup = (ownerType: Photo['ownerType'], ownerId: string) => string[];
+import type { GarageRecords, Photo } from './entities';
 
 export function collectIds(entities: readonly { id: string }[]): Set<string> {
   return new Set(entities.map((entity) => entity.id));
@@ -39,22 +36,4 @@ export function filterRecordsByVehicle(records: GarageRecords, vehicleId: string
   const ownerIds = collectPhotoOwnerIds(lists);
   const photos = records.photos.filter((photo) => ownerIds[photo.ownerType].has(photo.ownerId));
   return { ...lists, photos };
-}
-
-export function createPhotoIdLookup(photos: readonly Photo[]): PhotoIdLookup {
-  const photoIds: Record<Photo['ownerType'], Map<string, string[]>> = {
-    vehicle: new Map(),
-    fuel: new Map(),
-    service: new Map(),
-  };
-  const getPhotoIds: PhotoIdLookup = (ownerType, ownerId) => photoIds[ownerType].get(ownerId) ?? [];
-  for (const { id, ownerType, ownerId } of photos) {
-    photoIds[ownerType].set(ownerId, [...getPhotoIds(ownerType, ownerId), id]);
-  }
-  return getPhotoIds;
-}
-
-export function getDueOdometer({ lastDoneOdometer, intervalDistance }: Reminder): number | null {
-  if (lastDoneOdometer === null || intervalDistance === null) return null;
-  return calculateDueOdometer(lastDoneOdometer, intervalDistance);
 }

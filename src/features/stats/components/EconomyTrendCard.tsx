@@ -22,7 +22,7 @@ type Props = {
   units: VehicleUnits;
 };
 
-export function EconomyCard({ trend, outliers, period, units }: Props): ReactElement {
+export function EconomyTrendCard({ trend, outliers, period, units }: Props): ReactElement {
   const formatter = useFormatter();
   const navigation = useRootNavigation();
   const economyDisplay = useSettingsStore((settings) => settings.economyDisplay);
@@ -53,7 +53,10 @@ export function EconomyCard({ trend, outliers, period, units }: Props): ReactEle
           action={{
             label: outliers.length === 1 ? 'Check it' : 'Check the latest',
             onPress: () =>
-              navigation.navigate('RecordDetail', { entryId: latestOutlier.closingEntryId }),
+              navigation.navigate('RecordDetail', {
+                kind: 'fuel',
+                entryId: latestOutlier.closingEntryId,
+              }),
           }}
         />
       )}

@@ -13,7 +13,7 @@ import { TrendView } from './TrendView';
 
 type Props = { trend: Trend | null; period: StatsPeriod; units: VehicleUnits };
 
-export function PriceCard({ trend, period, units }: Props): ReactElement {
+export function PriceTrendCard({ trend, period, units }: Props): ReactElement {
   const display = getPriceTrendDisplay(units, useFormatter());
   return (
     <StatsCard title={display.title} rangeLabel={formatChartTitle(period)}>
