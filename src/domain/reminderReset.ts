@@ -1,5 +1,5 @@
 import type { Reminder, ServiceEntry } from './entities';
-import type { LocalDate } from './localDate';
+import { countDaysBetween, type LocalDate } from './localDate';
 import { getDueDate } from './reminderStatus';
 import type { ServiceType } from './serviceTypes';
 
@@ -14,22 +14,29 @@ function getMaximum<Value extends number | string>(
   return right > left ? right : left;
 }
 
+/** A payment in the first half of a renewal's term pays for that term, not for the next one. */
+function isDateInNextTerm(reminder: Reminder, serviceDate: LocalDate): boolean {
+  const { lastDoneDate, type } = reminder;
+  if (lastDoneDate === null) return true;
+  const dueDate = getDueDate(reminder);
+  if (dueDate === null || !ANNIVERSARY_TYPES.includes(type)) return serviceDate > lastDoneDate;
+  return countDaysBetween(lastDoneDate, serviceDate) >= countDaysBetween(serviceDate, dueDate);
+}
+
 function getNextLastDoneDate(reminder: Reminder, serviceDate: LocalDate): LocalDate | null {
-  if (reminder.lastDoneDate !== null && serviceDate <= reminder.lastDoneDate) {
-    return reminder.lastDoneDate;
-  }
+  if (!isDateInNextTerm(reminder, serviceDate)) return reminder.lastDoneDate;
   const keepsAnniversary = ANNIVERSARY_TYPES.includes(reminder.type);
   return keepsAnniversary ? getMaximum(getDueDate(reminder), serviceDate) : serviceDate;
 }
 
-/** True when resetting from `service` would move one of the reminder's due values forward. */
+/** True when `service` has the reminder's type and would move one of its due values forward. */
 export function canResetReminder(reminder: Reminder, service: ServiceEntry): boolean {
   const isLaterByDistance =
     reminder.intervalDistance !== null &&
     (service.odometer ?? 0) > (reminder.lastDoneOdometer ?? 0);
   const isLaterByDate =
-    reminder.intervalMonths !== null && service.date > (reminder.lastDoneDate ?? '');
-  return isLaterByDistance || isLaterByDate;
+    reminder.intervalMonths !== null && isDateInNextTerm(reminder, service.date);
+  return service.types.includes(reminder.type) && (isLaterByDistance || isLaterByDate);
 }
 
 /** Restarts the reminder's intervals from `service`. No value ever moves backwards. */

@@ -14,7 +14,16 @@ const TEMPLATES: Partial<Record<ServiceType, Template>> = {
   registration: { title: 'Registration renewal', months: 12 },
 };
 
-export const RECURRING_TYPES = SERVICE_TYPES.filter((type) => type in TEMPLATES);
+function needsReminder(type: ServiceType, reminders: readonly Reminder[]): boolean {
+  return type in TEMPLATES && !reminders.some((reminder) => reminder.type === type);
+}
+
+/** The recurring types that suit the vehicle and have no reminder yet. */
+export function getSuggestedTypes({ vehicle, reminders }: VehicleHistory): ServiceType[] {
+  return SERVICE_TYPES.filter(
+    (type) => needsReminder(type, reminders) && !(type === 'oil' && vehicle.fuelUnit === 'kWh'),
+  );
+}
 
 type ReminderTemplate = Pick<Reminder, 'title' | 'intervalDistance' | 'intervalMonths'>;
 
@@ -56,11 +65,7 @@ export function findReminderOffers(
   reminders: readonly Reminder[],
 ): { resettableReminders: Reminder[]; uncoveredTypes: ServiceType[] } {
   return {
-    resettableReminders: reminders.filter(
-      (reminder) => service.types.includes(reminder.type) && canResetReminder(reminder, service),
-    ),
-    uncoveredTypes: service.types.filter(
-      (type) => type in TEMPLATES && !reminders.some((reminder) => reminder.type === type),
-    ),
+    resettableReminders: reminders.filter((reminder) => canResetReminder(reminder, service)),
+    uncoveredTypes: service.types.filter((type) => needsReminder(type, reminders)),
   };
 }

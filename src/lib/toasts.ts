@@ -4,9 +4,14 @@ import Toast, { type ToastShowParams } from 'react-native-toast-message';
 const ERROR_DURATION_MS = 5000;
 export const UNDO_DURATION_MS = 8000;
 
+/** Also ends a pending Undo. */
+export function dismissToast(): void {
+  Toast.hide();
+}
+
 function presentToast(message: string, options: ToastShowParams): void {
   // The library skips `onHide` of a toast that is replaced, and a pending Undo depends on it.
-  Toast.hide();
+  dismissToast();
   Toast.show({ text1: message, ...options });
   AccessibilityInfo.announceForAccessibility(
     options.text2 ? `${message}. ${options.text2}` : message,

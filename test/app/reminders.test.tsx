@@ -98,6 +98,18 @@ describe('the Reminders tab', () => {
     expect(screen.getByText('Due on Oct 24, 2027')).toBeVisible();
   });
 
+  test('suggests no oil change for an electric vehicle', async () => {
+    await openReminders({ vehicles: [createVehicle({ fuelUnit: 'kWh' })] });
+    expect(screen.getByText('Tire rotation')).toBeVisible();
+    expect(screen.queryByText('Oil change')).toBeNull();
+  });
+
+  test('starts a new reminder with a type that has none', async () => {
+    await openReminders({ reminders: [DUE_AT_43000] });
+    await pressButton('Add reminder');
+    expect(screen.getByRole('radio', { name: 'Tires' })).toBeChecked();
+  });
+
   test('deletes a reminder after confirmation', async () => {
     await openReminders({ reminders: [DUE_AT_43000] });
     await pressButton(/^Edit Oil change/);
@@ -172,6 +184,12 @@ describe('odometer readings', () => {
     await fillFields({ Odometer: '43100' });
     await pressButton('Save');
     expect(screen.getByText('100 mi over')).toBeVisible();
+  });
+
+  test('point to a starting odometer that is above all of them', async () => {
+    await renderVehicleHome({ odometerEntries: [createOdometerEntry({ odometer: 4200 })] });
+    await pressButton(/add a reading$/);
+    expect(screen.getByRole('button', { name: /starting odometer, 42,000 mi/ })).toBeVisible();
   });
 
   test('are edited from the Log', async () => {

@@ -71,7 +71,7 @@ export function usePhotoList(initialPhotos: PhotoAttachment[], maxCount: number)
       setPendingCount(acceptedImages.length - index);
       await runWithErrorToast(() => importImage(image), FAILURE_MESSAGE);
     }
-    return trackedIdsRef.current.length - initialIdCount === images.length;
+    return trackedIdsRef.current.length - initialIdCount === acceptedImages.length;
   }
 
   async function addImages(pickImages: PickImages): Promise<void> {

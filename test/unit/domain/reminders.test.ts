@@ -48,6 +48,11 @@ describe('status', () => {
 });
 
 describe('resetReminder', () => {
+  test('ignores a service of another type', () => {
+    const reminder = createReminder();
+    expect(resetReminder(reminder, createServiceEntry({ types: ['wash'] }))).toEqual(reminder);
+  });
+
   test('ignores a service before the last one', () => {
     const reminder = createReminder();
     expect(resetReminder(reminder, createServiceEntry({ odometer: 37000 }))).toEqual(reminder);
@@ -65,9 +70,13 @@ describe('resetReminder', () => {
     ['insurance', '2026-11-15', '2027-12-01'],
     ['registration', '2026-11-15', '2027-12-01'],
     ['insurance', '2026-12-20', '2027-12-20'],
+    ['insurance', '2025-12-03', '2026-12-01'],
     ['inspection', '2026-11-15', '2027-11-15'],
   ])('%s due on 2026-12-01 and done on %s is next due on %s', (type, date, expectedDate) => {
-    const reminder = resetReminder(createYearlyReminder({ type }), createServiceEntry({ date }));
+    const reminder = resetReminder(
+      createYearlyReminder({ type }),
+      createServiceEntry({ date, types: [type] }),
+    );
     expect(getDueDate(reminder)).toBe(expectedDate);
   });
 });
@@ -82,7 +91,7 @@ describe('applyServiceEdit', () => {
   });
 
   test('keeps the anniversary when an early payment is edited', () => {
-    const service = createServiceEntry({ date: '2026-11-15' });
+    const service = createServiceEntry({ date: '2026-11-15', types: ['insurance'] });
     const reminder = resetReminder(createYearlyReminder({ type: 'insurance' }), service);
     expect(applyServiceEdit(reminder, service, { ...service, date: '2026-11-10' })).toEqual(
       reminder,

@@ -1,7 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { dismissToast } from '@/src/lib/toasts';
 
 import { ScreenLayout } from '../ScreenLayout';
 
@@ -19,6 +21,9 @@ const FOCUSED_INPUT_MARGIN = 72;
 export function FormLayout({ title, subtitle, footer, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // An earlier toast would cover the fields, and a pending Undo could conflict with this form's write.
+  useEffect(() => dismissToast(), []);
+
   return (
     <ScreenLayout title={title} subtitle={subtitle} exitButton="close" background="surface">
       <KeyboardAwareScrollView

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { Button } from '@/src/components/common/Button';
 import { CancelableProgress } from '@/src/components/common/CancelableProgress';
@@ -56,8 +55,6 @@ export function BackupImportScreen({ navigation }: RootScreenProps<'BackupImport
   }
 
   async function pickAndImport(onProgress: ProgressCallback): Promise<void> {
-    // Ends a pending Undo, whose expiry would delete photo files that the import has restored.
-    Toast.hide();
     const document = await adapters.documentPicker.pickDocument();
     if (!document) return;
     setRejectionCause(null);
@@ -106,7 +103,14 @@ export function BackupImportScreen({ navigation }: RootScreenProps<'BackupImport
           tone="danger"
           title={REJECTION_TITLE}
           message={rejectionCause}
-        />
+        >
+          <Button
+            label="Import a CSV file instead"
+            variant="text"
+            isCompact
+            onPress={() => navigation.replace('CsvImport')}
+          />
+        </EmptyState>
       )}
       <StepList steps={STEPS} />
     </FormLayout>

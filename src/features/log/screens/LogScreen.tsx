@@ -1,10 +1,9 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { ReminderOffers } from '@/src/features/reminders/components/ReminderOffers';
 import type { VehicleTabParams } from '@/src/navigation/routes';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
 
@@ -33,20 +32,24 @@ function useLogRows({ filter, query }: LogCriteria): LogRow[] {
 
 export function LogScreen({ route }: Props): ReactElement {
   const savedEntryId = route.params?.savedEntryId;
-  const { records, serviceEntries } = useVehicleLog();
+  const { records } = useVehicleLog();
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
   const [previousEntryId, setPreviousEntryId] = useState(savedEntryId);
   const listRef = useRef<FlashListRef<LogRow>>(null);
   const rows = useLogRows(criteria);
-  const savedService = serviceEntries.find(({ id }) => id === savedEntryId);
 
   // A chip, a search or the scroll position could hide the entry that was just saved.
   if (savedEntryId !== previousEntryId) {
     setPreviousEntryId(savedEntryId);
     setCriteria(DEFAULT_CRITERIA);
   }
+  const scrollToSavedEntry = useEffectEvent(() => {
+    const index = rows.findIndex((row) => row.kind !== 'month' && row.entry.id === savedEntryId);
+    // The preceding row stays in view; for the newest entry that is its month heading.
+    if (index > 0) void listRef.current?.scrollToIndex({ index: index - 1 });
+  });
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    if (savedEntryId !== undefined) scrollToSavedEntry();
   }, [savedEntryId]);
 
   function changeCriteria(nextCriteria: LogCriteria): void {
@@ -61,11 +64,7 @@ export function LogScreen({ route }: Props): ReactElement {
         <EmptyLog query={criteria.query} onShowAll={() => setCriteria(DEFAULT_CRITERIA)} />
       ) : (
         <Animated.View entering={ENTERING_ANIMATION} style={{ flex: 1 }}>
-          <LogList
-            ref={listRef}
-            rows={rows}
-            header={savedService && <ReminderOffers service={savedService} className="px-4 pb-3" />}
-          />
+          <LogList ref={listRef} rows={rows} savedEntryId={savedEntryId} />
         </Animated.View>
       )}
       <AddRecordPill />

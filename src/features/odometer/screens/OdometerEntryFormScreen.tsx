@@ -7,7 +7,6 @@ import { Button } from '@/src/components/common/Button';
 import { DateField } from '@/src/components/common/form/DateField';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
 import { TextField } from '@/src/components/common/form/TextField';
-import { Notice } from '@/src/components/common/Notice';
 import { useRecordSaver } from '@/src/features/log/useRecordSaver';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useGuardedForm } from '@/src/hooks/useGuardedForm';
@@ -17,6 +16,7 @@ import { useAdapters } from '@/src/providers/ServicesProvider';
 import { useToday } from '@/src/providers/TodayProvider';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
 
+import { ReadingNotice } from '../components/ReadingNotice';
 import { useOdometerHint } from '../useOdometerHint';
 
 export function OdometerEntryFormScreen({
@@ -71,10 +71,7 @@ export function OdometerEntryFormScreen({
         autoFocus
       />
       <View className="p-4">
-        <Notice
-          icon="notifications-outline"
-          message="A reading now and then keeps your reminders up to date."
-        />
+        <ReadingNotice />
       </View>
     </FormLayout>
   );

@@ -6,7 +6,7 @@ import { Card } from '@/src/components/common/Card';
 import { IconTile } from '@/src/components/common/IconTile';
 import { MenuRow } from '@/src/components/common/MenuRow';
 import { SERVICE_TYPE_ICONS } from '@/src/constants/recordIcons';
-import { getReminderTemplate, RECURRING_TYPES } from '@/src/domain/reminderTemplates';
+import { getReminderTemplate, getSuggestedTypes } from '@/src/domain/reminderTemplates';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
@@ -17,7 +17,9 @@ import { describeInterval } from '../reminderText';
 export function ReminderTemplates(): ReactElement {
   const navigation = useRootNavigation();
   const formatter = useFormatter();
-  const { vehicle } = useVehicleLog();
+  const vehicleLog = useVehicleLog();
+  const suggestedTypes = getSuggestedTypes(vehicleLog);
+  const { vehicle } = vehicleLog;
   return (
     <Card className="overflow-hidden">
       <View className="flex-row items-center gap-3 border-b border-border p-4">
@@ -31,7 +33,7 @@ export function ReminderTemplates(): ReactElement {
           </AppText>
         </View>
       </View>
-      {RECURRING_TYPES.map((templateType, index) => {
+      {suggestedTypes.map((templateType, index) => {
         const template = getReminderTemplate(templateType, vehicle.distanceUnit);
         return (
           <MenuRow
@@ -39,7 +41,7 @@ export function ReminderTemplates(): ReactElement {
             icon={SERVICE_TYPE_ICONS[templateType]}
             label={template.title}
             value={describeInterval(template, vehicle, formatter)}
-            hasDivider={index < RECURRING_TYPES.length - 1}
+            hasDivider={index < suggestedTypes.length - 1}
             onPress={() => navigation.navigate('ReminderForm', { templateType })}
           />
         );

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/src/components/common/Button';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
 import type { Reminder } from '@/src/domain/entities';
-import { createReminderDraft } from '@/src/domain/reminderTemplates';
+import { createReminderDraft, getSuggestedTypes } from '@/src/domain/reminderTemplates';
 import type { ServiceType } from '@/src/domain/serviceTypes';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useGuardedForm } from '@/src/hooks/useGuardedForm';
@@ -27,16 +27,17 @@ export function ReminderFormScreen({
   route,
   navigation,
 }: RootScreenProps<'ReminderForm'>): ReactElement {
-  const { reminderId, templateType = 'oil', serviceId } = route.params;
+  const { reminderId, templateType, serviceId } = route.params;
   const repository = useRepository();
   const { region, generateId } = useAdapters();
   const today = useToday();
   const formatter = useFormatter();
   const vehicleLog = useVehicleLog();
+  const initialType = templateType ?? getSuggestedTypes(vehicleLog)[0] ?? 'other';
   const [baseReminder, setBaseReminder] = useState(
     () =>
       vehicleLog.reminders.find(({ id }) => id === reminderId) ??
-      createReminderDraft({ id: generateId(), type: templateType, serviceId }, vehicleLog),
+      createReminderDraft({ id: generateId(), type: initialType, serviceId }, vehicleLog),
   );
   const baseValues = getReminderFormValues(baseReminder, today, formatter);
   const schema = createReminderFormSchema(region, today, baseReminder);

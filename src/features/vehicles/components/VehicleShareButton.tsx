@@ -24,7 +24,7 @@ export function VehicleShareButton(): ReactElement {
         {
           value: () => navigation.navigate('Export', { vehicleId: vehicle.id }),
           label: 'Export CSV or JSON',
-          description: 'For a spreadsheet or another phone',
+          description: 'For a spreadsheet or the next owner',
           icon: 'share-outline',
         },
       ],
