@@ -8,6 +8,11 @@ export type FuelAmounts = {
 };
 
 const PRICE_TOLERANCE = 0.01;
+/** A misplaced decimal mark changes a price by a factor of 10 or more. */
+const IMPLAUSIBLE_PRICE_RATIO = 8;
+const RECENT_PRICE_COUNT = 10;
+/** British pumps show pence, and no fuel costs this many pounds per unit. */
+const MAX_PRICE_IN_POUNDS = 20;
 
 export function calculateUnitPrice(totalCost: number, volume: number): number {
   return roundQuantity(totalCost / volume);
@@ -39,4 +44,17 @@ export function resolveFuelAmounts(amounts: FuelAmounts): FuelAmounts {
     pricePerUnit: isPriceConsistent ? pricePerUnit : calculateUnitPrice(totalCost, volume),
     totalCost,
   };
+}
+
+/** True when `pricePerUnit` is far above all recent `previousPrices`, which are oldest first. */
+export function isPriceImplausible(
+  pricePerUnit: number,
+  previousPrices: readonly number[],
+  currencySymbol: string,
+): boolean {
+  if (currencySymbol === '£' && pricePerUnit > MAX_PRICE_IN_POUNDS) return true;
+  const recentPrices = previousPrices.filter((price) => price > 0).slice(-RECENT_PRICE_COUNT);
+  return (
+    recentPrices.length > 0 && pricePerUnit > Math.max(...recentPrices) * IMPLAUSIBLE_PRICE_RATIO
+  );
 }

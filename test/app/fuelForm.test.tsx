@@ -91,6 +91,12 @@ describe('saving', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
+  test('reports both required fields of a blank form', async () => {
+    await openFuelForm();
+    await pressButton('Save');
+    expect(screen.getAllByRole('alert')).toHaveLength(2);
+  });
+
   test('refuses a future date', async () => {
     const { adapters } = await openFuelForm();
     adapters.pickDate.mockReturnValue('2026-10-25');

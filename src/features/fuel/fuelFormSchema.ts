@@ -39,10 +39,15 @@ export function createFuelFormSchema(
       missedPrevious: z.boolean(),
       note: createTextField(LIMITS.notesLength),
     })
-    .refine((fields) => resolveFuelAmounts(fields).volume !== null, {
-      path: ['volume'],
-      error: MISSING_VOLUME_MESSAGE,
-    })
+    .refine(
+      ({ volume, pricePerUnit, totalCost }) => volume !== null || (pricePerUnit && totalCost),
+      {
+        path: ['volume'],
+        error: MISSING_VOLUME_MESSAGE,
+        // Runs although another field is invalid, so that a blank form shows both of its errors.
+        when: () => true,
+      },
+    )
     .transform((fields) => {
       const { volume, pricePerUnit, totalCost } = resolveFuelAmounts(fields);
       return { ...fields, volume: volume ?? 0, pricePerUnit, totalCost: totalCost ?? 0 };

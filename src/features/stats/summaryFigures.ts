@@ -29,7 +29,7 @@ export function buildSummaryFigures(
       label: wording.costPerDistanceTitle,
       value: formatCostPerDistance(summary.costPerDistance, formatter),
       detail:
-        distance > 0 ? `Over ${formatter.formatDistance(distance, units)}` : 'Needs 2 readings',
+        distance > 0 ? `Over ${formatter.formatDistance(distance, units)}` : 'No distance logged',
     },
     {
       label: 'Average economy',
@@ -37,7 +37,7 @@ export function buildSummaryFigures(
       detail:
         intervalCount > 0
           ? `From ${formatter.formatCount(intervalCount, wording.tank)}`
-          : `Needs 2 full ${wording.tank}s`,
+          : `No ${wording.tank} measured`,
     },
     {
       label: wording.volumeTitle,

@@ -24,6 +24,7 @@ import { FuelFormFooter } from '../components/FuelFormFooter';
 import { createFuelFormSchema, type FuelFormOutput, getFuelFormValues } from '../fuelFormSchema';
 import { useFuelFormPreview } from '../useFuelFormPreview';
 import { useKeypadFocus } from '../useKeypadFocus';
+import { usePriceConfirmation } from '../usePriceConfirmation';
 
 export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>): ReactElement {
   const { region } = useAdapters();
@@ -49,10 +50,12 @@ export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>)
   const preview = useFuelFormPreview(form, identity);
   const { focusedName, trackFocus, focusNextField } = useKeypadFocus(form);
   const [date, odometerText] = useWatch({ control, name: ['date', 'odometer'] });
-  const odometerHint = useOdometerHint(identity.id, date, odometerText);
+  const odometerHint = useOdometerHint(identity.id, date, odometerText, 'lastFuelEntry');
+  const confirmPrice = usePriceConfirmation();
 
-  function saveEntry(fields: FuelFormOutput, photos: PhotoAttachment[]): Promise<void> {
+  async function saveEntry(fields: FuelFormOutput, photos: PhotoAttachment[]): Promise<void> {
     const entry = { ...identity, ...fields };
+    if (!(await confirmPrice(entry))) return form.setFocus('pricePerUnit');
     const interval = previewFuelInterval(fuelEntries, entry);
     const toastSuffix = interval ? formatter.formatEconomy(interval.economy, vehicle) : undefined;
     return saveRecord({ kind: 'fuel', entry }, { photos, toastSuffix });
