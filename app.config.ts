@@ -40,6 +40,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withOfflineAndroidRelease',
+    ['./plugins/withAndroidAccentColor', { light: light.primary, dark: dark.primary }],
+    './plugins/withIosSourceMap',
     [
       'expo-image-picker',
       {
@@ -56,10 +58,6 @@ const config: ExpoConfig = {
         backgroundColor: light.surface,
         dark: { image: './assets/splash-icon.png', backgroundColor: dark.surface },
       },
-    ],
-    [
-      '@react-native-community/datetimepicker',
-      { android: { datePicker: { colorAccent: { light: light.primary, dark: dark.primary } } } },
     ],
     // The text is English, so the layout stays left-to-right in every locale.
     ['expo-localization', { supportsRTL: false }],

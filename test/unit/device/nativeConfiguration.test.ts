@@ -4,11 +4,15 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { THEME_COLORS } from '@/src/constants/theme';
+
 const REPOSITORY_ROOT = path.resolve(__dirname, '../../..');
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins', 'src/constants'];
 const MAIN_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const RELEASE_MANIFEST = 'android/app/src/release/AndroidManifest.xml';
+const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const INFO_PLIST = 'ios/Brimlog/Info.plist';
+const XCODE_PROJECT = 'ios/Brimlog.xcodeproj/project.pbxproj';
 
 let projectDirectory;
 
@@ -66,6 +70,18 @@ describe('Android', () => {
   test.each(['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'])('%s is removed', (permission) => {
     expect(getPermissions(MAIN_MANIFEST).removed).toContain(permission);
   });
+
+  test.each([
+    ['light', 'values'],
+    ['dark', 'values-night'],
+  ])('the %s theme has the primary colour as its accent', (scheme, directory) => {
+    expect(readGeneratedFile(`${RESOURCE_DIRECTORY}/values/styles.xml`)).toContain(
+      '<item name="colorAccent">@color/colorAccent</item>',
+    );
+    expect(readGeneratedFile(`${RESOURCE_DIRECTORY}/${directory}/colors.xml`)).toContain(
+      `<color name="colorAccent">${THEME_COLORS[scheme].primary}</color>`,
+    );
+  });
 });
 
 describe('iOS', () => {
@@ -73,5 +89,11 @@ describe('iOS', () => {
     const usageKeys = readGeneratedFile(INFO_PLIST).match(/NS\w+UsageDescription/g);
 
     expect(usageKeys).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  });
+
+  test('a release build moves the debug information of the bytecode to a source map', () => {
+    expect(readGeneratedFile(XCODE_PROJECT)).toContain(
+      'SOURCEMAP_FILE = "$(DERIVED_FILE_DIR)/main.jsbundle.map";',
+    );
   });
 });
