@@ -1,2 +1,2 @@
-/** Metro compiles the Tailwind CSS. Jest renders without styles, and browser flows cover layout. */
+/** Metro compiles the Tailwind CSS. In Jest only nativeStyles.test.tsx has styles. */
 module.exports = { process: () => ({ code: '' }) };
