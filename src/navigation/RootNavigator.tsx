@@ -56,7 +56,12 @@ export function RootNavigator({ restoredForm }: Props): ReactElement {
         <Stack.Group
           screenLayout={({ children }) => <VehicleLogBoundary>{children}</VehicleLogBoundary>}
         >
-          <Stack.Screen name="VehicleHome" component={VehicleTabs} />
+          <Stack.Screen
+            name="VehicleHome"
+            component={VehicleTabs}
+            // From iOS 26 the back swipe starts anywhere, and would compete with a drag on a chart.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
           <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
           <Stack.Screen name="FuelEntryForm" component={FuelEntryFormScreen} />
