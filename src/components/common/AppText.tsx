@@ -1,6 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/src/constants/layout';
+
 const SIZE_CLASSES = {
   display: 'text-display',
   title: 'text-title',
@@ -67,6 +69,7 @@ export function AppText({
     <Text
       className={`${SIZE_CLASSES[variant]} ${weightClass} ${COLOR_CLASSES[color]} ${className}`}
       style={isTabular ? TABULAR_STYLE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
     />
   );

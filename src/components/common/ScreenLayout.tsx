@@ -56,6 +56,7 @@ export function ScreenLayout({
                 variant="label"
                 weight="medium"
                 color="text-secondary"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 className="leading-[22px]"
               >
                 {` · ${subtitle}`}

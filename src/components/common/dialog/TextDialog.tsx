@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/src/constants/layout';
+
 import { AppText } from '../AppText';
 import { QuestionDialog, type QuestionOptions } from './QuestionDialog';
 
@@ -40,6 +42,7 @@ export function TextDialog({
           onChangeText={setText}
           inputMode={inputMode}
           maxLength={maxLength}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           autoFocus
           autoCapitalize="none"
           autoCorrect={false}

@@ -28,6 +28,8 @@ export function FormLayout({ title, subtitle, footer, children }: Props): ReactE
     <ScreenLayout title={title} subtitle={subtitle} exitButton="close" background="surface">
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        // An iOS number pad has no key that hides it.
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       >
         {children}

@@ -1,6 +1,8 @@
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, TextInput, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { MAX_FONT_SCALE } from '@/src/constants/layout';
 import { useThemeColors } from '@/src/hooks/useThemeColors';
 
 import { AppText } from '../AppText';
@@ -12,6 +14,12 @@ export type InputRowProps = FieldRowProps &
     onFocusChange?(isFocused: boolean): void;
     ref?: Ref<{ focus(): void }>;
   };
+
+function focusInput(input: TextInput | null): void {
+  // Android's back button hides the keyboard and keeps the focus, and `focus()` is then a no-op.
+  if (input?.isFocused()) KeyboardController.setFocusTo('current');
+  else input?.focus();
+}
 
 export function InputRow({
   label,
@@ -26,7 +34,7 @@ export function InputRow({
   const colors = useThemeColors();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+  useImperativeHandle(ref, () => ({ focus: () => focusInput(inputRef.current) }), []);
 
   function handleFocusChange(hasFocus: boolean): void {
     setIsFocused(hasFocus);
@@ -42,7 +50,7 @@ export function InputRow({
 
   return (
     // Extends the touch target to the whole row. Screen readers go straight to the input.
-    <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => focusInput(inputRef.current)}>
       <FieldRow
         label={label}
         hint={hint}
@@ -67,6 +75,7 @@ export function InputRow({
           placeholderTextColor={colors['text-secondary']}
           onFocus={() => handleFocusChange(true)}
           onBlur={() => handleFocusChange(false)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`px-0 text-text outline-none ${sizeClass} ${textClass}`}
           {...inputProps}

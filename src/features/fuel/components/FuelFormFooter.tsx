@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/common/Button';
 import { Metric } from '@/src/components/common/Metric';
+import { COMPACT_MAX_FONT_SCALE } from '@/src/constants/layout';
 import { getFuelWording } from '@/src/constants/wording';
 import type { FuelInterval } from '@/src/domain/economy';
 import { useFormatter } from '@/src/hooks/useFormatter';
@@ -17,6 +18,7 @@ export function FuelFormFooter({ interval, onNext, onSave }: Props): ReactElemen
       <Metric
         label={`This ${getFuelWording(vehicle.fuelUnit).tank}`}
         {...formatter.getEconomyMeasurement(interval?.economy ?? null, vehicle)}
+        maxFontScale={COMPACT_MAX_FONT_SCALE}
         className="flex-1"
       />
       <Button label="Next" variant="secondary" onPress={onNext} />

@@ -8,6 +8,7 @@ import type { Vehicle } from '@/src/domain/entities';
 import { compareReminderStates, type ReminderState } from '@/src/domain/reminderStatus';
 import { describeRemaining, STATUS_STYLES } from '@/src/features/reminders/reminderText';
 import { useFormatter } from '@/src/hooks/useFormatter';
+import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { selectVehicle } from '@/src/stores/selectedVehicleStore';
 
@@ -22,6 +23,7 @@ const COLLAPSED_ROW_COUNT = 3;
 function DueReminderRow({ vehicle, state }: DueReminder): ReactElement {
   const navigation = useRootNavigation();
   const remainingText = describeRemaining(state.nextDeadline, vehicle, useFormatter());
+  const lineCount = useIsLargeText() ? 2 : 1;
 
   function openReminders(): void {
     selectVehicle(vehicle.id);
@@ -36,10 +38,15 @@ function DueReminderRow({ vehicle, state }: DueReminder): ReactElement {
       className="min-h-11 flex-row items-center gap-2 active:opacity-60"
     >
       <View className="flex-1 flex-row flex-wrap gap-x-2 py-1.5">
-        <AppText variant="label" weight="semibold" numberOfLines={1} className="max-w-full">
+        <AppText variant="label" weight="semibold" numberOfLines={lineCount} className="max-w-full">
           {state.reminder.title}
         </AppText>
-        <AppText variant="label" color="text-secondary" numberOfLines={1} className="max-w-full">
+        <AppText
+          variant="label"
+          color="text-secondary"
+          numberOfLines={lineCount}
+          className="max-w-full"
+        >
           {vehicle.name}
         </AppText>
       </View>

@@ -69,15 +69,16 @@ export function VehicleCard({ garageVehicle, action }: Props): ReactElement {
           onPress={openVehicle}
           className="max-w-full grow-[100] flex-row flex-wrap gap-x-3 gap-y-2 active:opacity-60"
         >
+          {/* With `grow` on a child, Yoga gives this row the full width and `action` always wraps. */}
           <Metric
             label="Odometer"
             {...formatter.getDistanceMeasurement(currentOdometer, vehicle)}
-            className="min-w-[100px] grow"
+            className="min-w-[100px]"
           />
           <Metric
             label="This month"
             value={formatter.formatMoney(monthToDateCost)}
-            className="min-w-[84px] grow"
+            className="min-w-[84px]"
           />
         </Pressable>
         <View className="grow">{action}</View>

@@ -5,6 +5,7 @@ import { Chip } from '@/src/components/common/Chip';
 import { ChipScroller } from '@/src/components/common/ChipScroller';
 import { Icon } from '@/src/components/common/Icon';
 import { IconButton } from '@/src/components/common/IconButton';
+import { MAX_FONT_SCALE } from '@/src/constants/layout';
 import { getFuelWording } from '@/src/constants/wording';
 import { SERVICE_TYPE_LABELS } from '@/src/domain/serviceTypes';
 import { useThemeColors } from '@/src/hooks/useThemeColors';
@@ -37,6 +38,7 @@ export function LogToolbar({ criteria, onChange }: Props): ReactElement {
             placeholderTextColor={colors['text-secondary']}
             value={criteria.query}
             onChangeText={(query) => onChange({ ...criteria, query })}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             autoFocus
             autoCorrect={false}
             autoCapitalize="none"

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { AppText } from '@/src/components/common/AppText';
+import { COMPACT_MAX_FONT_SCALE } from '@/src/constants/layout';
 import { getReminderState } from '@/src/domain/reminderStatus';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
@@ -24,11 +25,15 @@ export function DuePreview({ form: { control }, schema }: Props): ReactElement {
   return (
     <View accessible className="flex-1">
       {state && (
-        <AppText variant="label" weight="semibold">
+        <AppText variant="label" weight="semibold" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {describeDueValues(state, vehicle, formatter)}
         </AppText>
       )}
-      <AppText variant="caption" color="text-secondary">
+      <AppText
+        variant="caption"
+        color="text-secondary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {state
           ? describeRemaining(state.nextDeadline, vehicle, formatter)
           : 'Fill in the form to see when it is due'}

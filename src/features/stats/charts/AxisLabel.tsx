@@ -5,7 +5,7 @@ import { AppText } from '@/src/components/common/AppText';
 type Props = { text: string; isHighlighted?: boolean; className?: string };
 
 /** Twelve labels share the chart's width. A touch shows any value at the full text size. */
-const MAX_FONT_SCALE = 1.15;
+const AXIS_MAX_FONT_SCALE = 1.15;
 
 export function AxisLabel({ text, isHighlighted = false, className }: Props): ReactElement {
   return (
@@ -14,7 +14,7 @@ export function AxisLabel({ text, isHighlighted = false, className }: Props): Re
       weight={isHighlighted ? 'bold' : 'medium'}
       color={isHighlighted ? 'primary' : 'text-secondary'}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}
       className={className}
     >
       {text}

@@ -9,6 +9,7 @@ import type { StatsPeriod } from '@/src/domain/stats/periods';
 import type { CostBar } from '@/src/domain/stats/periodStats';
 import type { VehicleUnits } from '@/src/domain/units';
 import { useFormatter } from '@/src/hooks/useFormatter';
+import { useIsNarrow } from '@/src/hooks/useIsNarrow';
 
 import { BarChart } from '../charts/BarChart';
 import { describeCostBar, describeCostChart } from '../spokenSummaries';
@@ -26,6 +27,8 @@ type Props = {
   units: VehicleUnits;
 };
 
+const MAX_NARROW_TOTAL_LENGTH = 10;
+
 export function CostCard({
   rangeLabel,
   costs,
@@ -38,6 +41,9 @@ export function CostCard({
   const formatter = useFormatter();
   const hasOtherCosts = bars.some((bar) => bar.costs.other > 0);
   const legendGroups = COST_GROUPS.filter((group) => group !== 'other' || hasOtherCosts);
+  const totalText = formatter.formatMoney(costs.total);
+  // `adjustsFontSizeToFit` is avoided: with a line height, iOS can shrink any text to 4 points.
+  const isTotalTooLong = useIsNarrow() && totalText.length > MAX_NARROW_TOTAL_LENGTH;
 
   return (
     <Card className="gap-2 p-4">
@@ -52,12 +58,10 @@ export function CostCard({
           Total cost
         </AppText>
         <AppText
-          variant="display"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          variant={isTotalTooLong ? 'title' : 'display'}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
-          {formatter.formatMoney(costs.total)}
+          {totalText}
         </AppText>
       </View>
       <BarChart
