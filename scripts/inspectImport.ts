@@ -6,9 +6,7 @@ import { roundQuantity, sumMoney } from '@/src/domain/decimal';
 import type { GarageRecords } from '@/src/domain/entities';
 import { convertToLocalDate } from '@/src/domain/localDate';
 import { DISTANCE_UNITS, FUEL_UNITS } from '@/src/domain/units';
-import type { ColumnAnswers } from '@/src/features/csv-import/formats/columnMatching';
-import { COLUMN_FIELDS } from '@/src/features/csv-import/formats/headerRules';
-import { normalizeText } from '@/src/features/csv-import/parsing/cellText';
+import { normalizeWords } from '@/src/features/csv-import/parsing/cellText';
 import { DATE_ORDERS } from '@/src/features/csv-import/parsing/dateColumn';
 import { type ImportPlan, planImport } from '@/src/features/csv-import/pipeline/planImport';
 import {
@@ -23,6 +21,8 @@ import {
   recognizeFiles,
 } from '@/src/features/csv-import/pipeline/recognizeFiles';
 import { summarizePlan } from '@/src/features/csv-import/pipeline/summarizePlan';
+import type { ColumnAnswers } from '@/src/features/csv-import/spreadsheet/columnMatching';
+import { COLUMN_FIELDS } from '@/src/features/csv-import/spreadsheet/headerRules';
 import type { ByteSource } from '@/src/lib/byteSource';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 
@@ -54,7 +54,7 @@ function parseChoice<Choice extends string>(
 }
 
 function compactHeader(header: string): string {
-  return normalizeText(header).replaceAll(' ', '');
+  return normalizeWords(header).replaceAll(' ', '');
 }
 
 /** An empty HEADER means that the file has no such column. Recognised exports ignore the option. */

@@ -4,8 +4,6 @@ import type { GarageRecords } from '@/src/domain/entities';
 import { useAdapters } from '@/src/providers/ServicesProvider';
 import { useToday } from '@/src/providers/TodayProvider';
 
-import { assignColumn } from './formats/columnMatching';
-import type { ColumnField } from './formats/headerRules';
 import type { DateOrder } from './parsing/dateColumn';
 import type { RecordUnits } from './pipeline/convertRecord';
 import {
@@ -17,6 +15,8 @@ import {
 import { findOpenQuestions, type OpenQuestions } from './pipeline/questions';
 import { type ImportSource, readSource, type SourceAnswers } from './pipeline/readSource';
 import type { ImportDocument } from './pipeline/recognizeFiles';
+import { assignColumn } from './spreadsheet/columnMatching';
+import type { ColumnField } from './spreadsheet/headerRules';
 
 /** `garage` is the stored data at the time that the file was picked. */
 export type PickedImport = { document: ImportDocument; garage: GarageRecords };

@@ -8,8 +8,8 @@ import { DISTANCE_UNITS } from '@/src/domain/units';
 import { formatDate } from '@/src/lib/dateFormatting';
 import { useToday } from '@/src/providers/TodayProvider';
 
-import type { SourceFuelUnit } from '../parsing/cellText';
 import { type DateOrder, parseDate } from '../parsing/dateColumn';
+import type { SourceFuelUnit } from '../parsing/unitNames';
 import type { ImportSession } from '../useImportSession';
 
 type Props = { session: ImportSession; onOpenColumns(): void };

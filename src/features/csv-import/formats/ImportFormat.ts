@@ -2,9 +2,9 @@ import type { Vehicle } from '@/src/domain/entities';
 import type { ServiceType } from '@/src/domain/serviceTypes';
 import type { DistanceUnit } from '@/src/domain/units';
 
-import type { SourceFuelUnit } from '../parsing/cellText';
 import type { CsvRow } from '../parsing/csvRows';
 import type { CsvTable } from '../parsing/CsvTable';
+import type { SourceFuelUnit } from '../parsing/unitNames';
 
 /** Null stands for a unit that the file does not state. */
 export type SourceUnits = { distanceUnit: DistanceUnit | null; fuelUnit: SourceFuelUnit | null };

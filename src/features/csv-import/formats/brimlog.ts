@@ -11,15 +11,11 @@ import {
   type TableDescription,
   type VehicleDetails,
 } from './ImportFormat';
-import {
-  detectDistanceUnit,
-  detectFuelUnit,
-  isFullTank,
-  isMarked,
-  normalizeText,
-} from '../parsing/cellText';
+import { normalizeWords } from '../parsing/cellText';
 import type { CsvRow } from '../parsing/csvRows';
 import { type CsvTable, findTable, getColumnKey } from '../parsing/CsvTable';
+import { isFullTank, isMarked } from '../parsing/flags';
+import { detectDistanceUnit, detectFuelUnit } from '../parsing/unitNames';
 
 const HEADERS = {
   ...CSV_HEADERS.vehicles,
@@ -61,7 +57,7 @@ function getListedVehicle(table: CsvTable, row: CsvRow): VehicleDetails {
 }
 
 function parseServiceTypes(text: string): ServiceType[] {
-  const types = normalizeText(text)
+  const types = normalizeWords(text)
     .split(' ')
     .flatMap((word) => SERVICE_TYPES.filter((type) => type === word));
   return types.length > 0 ? types : ['other'];

@@ -4,7 +4,6 @@ import {
   ENTRY_COLUMNS,
   normalizeLayout,
 } from './drivvoLayout';
-import { findColumnByHeader } from './headerRules';
 import {
   describeSkippedTable,
   describeUnknownSection,
@@ -13,16 +12,14 @@ import {
   type TableDescription,
 } from './ImportFormat';
 import { describeService } from './serviceDetails';
-import {
-  detectFuelUnit,
-  joinTexts,
-  normalizeText,
-  parseFlag,
-  type SourceFuelUnit,
-} from '../parsing/cellText';
+import { joinTexts, normalizeWords } from '../parsing/cellText';
 import { type CsvRow, getCell } from '../parsing/csvRows';
-import { type CsvSection, CsvTable, splitSections } from '../parsing/CsvTable';
+import { type CsvSection, splitSections } from '../parsing/csvSections';
+import { CsvTable } from '../parsing/CsvTable';
+import { parseFlag } from '../parsing/flags';
 import { hasNonZeroDigit } from '../parsing/numberColumn';
+import { detectFuelUnit, type SourceFuelUnit } from '../parsing/unitNames';
+import { findColumnByHeader } from '../spreadsheet/headerRules';
 
 // Drivvo translates its headers, so columns are read by index.
 const FUEL_COLUMNS = { ...ENTRY_COLUMNS, pricePerUnit: 3, totalCost: 4, volume: 5 };
@@ -55,7 +52,7 @@ function isFuelSection({ key, table }: CsvSection): boolean {
 
 /** The header names one unit, but gas and electricity rows are in units of their own. */
 function detectUnitFromFuelName(fuelName: string): SourceFuelUnit | null {
-  const words = normalizeText(fuelName);
+  const words = normalizeWords(fuelName);
   if (/\b(cng|gnv|gnc|metano|erdgas)\b|метан/.test(words)) return 'kg';
   return /^ele[ck]?t+ri|электр/.test(words) ? 'kWh' : null;
 }

@@ -1,9 +1,10 @@
-import { findColumnByHeader } from './headerRules';
 import type { VehicleDetails } from './ImportFormat';
-import { detectDistanceUnit } from '../parsing/cellText';
 import { type CsvRow, getCell } from '../parsing/csvRows';
-import { type CsvSection, CsvTable } from '../parsing/CsvTable';
+import type { CsvSection } from '../parsing/csvSections';
+import { CsvTable } from '../parsing/CsvTable';
 import { isWrittenDate } from '../parsing/dateColumn';
+import { detectDistanceUnit } from '../parsing/unitNames';
+import { findColumnByHeader } from '../spreadsheet/headerRules';
 
 /** The first columns of every section that holds entries. */
 export const ENTRY_COLUMNS = { odometer: 0, date: 1 };

@@ -11,17 +11,13 @@ import {
   type VehicleDetails,
 } from './ImportFormat';
 import { describeService } from './serviceDetails';
-import {
-  detectDistanceUnit,
-  detectFuelUnit,
-  isFullTank,
-  isMarked,
-  joinTexts,
-  type SourceFuelUnit,
-} from '../parsing/cellText';
+import { joinTexts } from '../parsing/cellText';
 import type { CsvRow } from '../parsing/csvRows';
-import { type CsvSection, CsvTable, findTable, splitSections } from '../parsing/CsvTable';
+import { type CsvSection, splitSections } from '../parsing/csvSections';
+import { CsvTable, findTable } from '../parsing/CsvTable';
+import { isFullTank, isMarked } from '../parsing/flags';
 import { hasNonZeroDigit } from '../parsing/numberColumn';
+import { detectDistanceUnit, detectFuelUnit, type SourceFuelUnit } from '../parsing/unitNames';
 
 const DISTANCE_UNITS_BY_CODE: Record<number, DistanceUnit> = { 0: 'km', 1: 'mi' };
 const FUEL_UNITS_BY_CODE: Record<number, SourceFuelUnit> = {

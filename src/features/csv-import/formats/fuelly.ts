@@ -6,16 +6,11 @@ import {
   type TableDescription,
 } from './ImportFormat';
 import { describeService } from './serviceDetails';
-import {
-  detectDistanceUnit,
-  detectFuelUnit,
-  isFullTank,
-  isMarked,
-  joinTexts,
-  normalizeText,
-} from '../parsing/cellText';
+import { joinTexts, normalizeWords } from '../parsing/cellText';
 import type { CsvRow } from '../parsing/csvRows';
 import { type CsvTable, findTable } from '../parsing/CsvTable';
+import { isFullTank, isMarked } from '../parsing/flags';
+import { detectDistanceUnit, detectFuelUnit } from '../parsing/unitNames';
 
 const VOLUME_KEYS = ['gallons', 'litres', 'liters', 'kwh'];
 
@@ -64,7 +59,7 @@ function describeWebServices(table: CsvTable): TableDescription {
     },
     getVehicle: (row) => getWebVehicle(table, row),
     describeRow(row): RowDetails {
-      if (/^(bought|sold)$/.test(normalizeText(table.getText(row, 'servicetype')))) {
+      if (/^(bought|sold)$/.test(normalizeWords(table.getText(row, 'servicetype')))) {
         return describeSkippedRow(SKIP_REASONS.purchase);
       }
       return describeService({
@@ -89,7 +84,7 @@ export const FUELLY_WEB_FORMAT: ImportFormat = {
 function describeIosRow(table: CsvTable, row: CsvRow): RowDetails {
   const notes = joinTexts([table.getText(row, 'notes'), table.getText(row, 'tags')]);
   const location = table.getText(row, 'location');
-  if (/^(service|expense)/.test(normalizeText(table.getText(row, 'type')))) {
+  if (/^(service|expense)/.test(normalizeWords(table.getText(row, 'type')))) {
     return describeService({ title: table.getText(row, 'services'), shop: location, notes });
   }
   const filledUp = table.getText(row, 'filledup');

@@ -1,9 +1,10 @@
-import { isKnownHeader } from './headerRules';
 import type { ImportFormat, RowDetails } from './ImportFormat';
 import { describeService } from './serviceDetails';
-import { isFullTank, isMarked, joinTexts } from '../parsing/cellText';
+import { joinTexts } from '../parsing/cellText';
 import type { CsvRow } from '../parsing/csvRows';
 import { type CsvTable, findTable, getColumnKey } from '../parsing/CsvTable';
+import { isFullTank, isMarked } from '../parsing/flags';
+import { isKnownHeader } from '../spreadsheet/headerRules';
 
 const COLUMN_KEY_PATTERN =
   /^(date|(initial)?odometer|description|notes|cost|tags|fuel(consumed|economy)|isfilltofull|missedfuelup|(vehicle)?id|(starting|ending)?soc|extrafield.*)$/;

@@ -9,14 +9,12 @@ import {
   type VehicleDetails,
 } from './ImportFormat';
 import { describeService } from './serviceDetails';
-import { detectDistanceUnit, detectFuelUnit, isMarked, joinTexts } from '../parsing/cellText';
+import { joinTexts } from '../parsing/cellText';
 import { type CsvRow, getCell } from '../parsing/csvRows';
-import {
-  type CsvSection,
-  type CsvTable,
-  MAX_HEADER_ROW_COUNT,
-  splitSections,
-} from '../parsing/CsvTable';
+import { type CsvSection, splitSections } from '../parsing/csvSections';
+import { type CsvTable, MAX_HEADER_ROW_COUNT } from '../parsing/CsvTable';
+import { isMarked } from '../parsing/flags';
+import { detectDistanceUnit, detectFuelUnit } from '../parsing/unitNames';
 
 // Road Trip translates its section titles and headers, and later versions only append columns.
 const SECTION_KEYS = ['fuelrecords', 'maintenancerecords', 'roadtrips', 'vehicle'];

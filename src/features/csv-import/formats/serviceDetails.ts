@@ -1,7 +1,7 @@
 import { buildServiceTitle, isExpenseOnly, type ServiceType } from '@/src/domain/serviceTypes';
 
 import type { RowDetails } from './ImportFormat';
-import { joinTexts, normalizeText } from '../parsing/cellText';
+import { joinTexts, normalizeWords } from '../parsing/cellText';
 
 const TYPE_PATTERNS: [ServiceType, RegExp][] = [
   [
@@ -38,7 +38,7 @@ const TYPE_PATTERNS: [ServiceType, RegExp][] = [
 
 /** Returns the types that `text` names, or an empty list. */
 export function detectServiceTypes(text: string): ServiceType[] {
-  const words = normalizeText(text);
+  const words = normalizeWords(text);
   const types = TYPE_PATTERNS.filter(([, pattern]) => pattern.test(words)).map(([type]) => type);
   // "Parking brake" is maintenance, and "parking tax" is one expense.
   const maintenanceTypes = types.filter((type) => !isExpenseOnly([type]));

@@ -6,7 +6,7 @@ import {
   type TableDescription,
 } from './ImportFormat';
 import { describeService } from './serviceDetails';
-import { joinTexts, normalizeText } from '../parsing/cellText';
+import { joinTexts, normalizeWords } from '../parsing/cellText';
 import type { CsvRow } from '../parsing/csvRows';
 import { type CsvTable, findTable } from '../parsing/CsvTable';
 import { findMostFrequent } from '../parsing/findMostFrequent';
@@ -84,7 +84,7 @@ function describeCosts(table: CsvTable): TableDescription {
     datePattern: DATE_PATTERN,
     describeRow(row): RowDetails {
       const category = table.getText(row, 'kostenart', 'costtype');
-      const words = normalizeText(category);
+      const words = normalizeWords(category);
       if (/purchase|kaufpreis|anschaffung/.test(words)) {
         return describeSkippedRow(SKIP_REASONS.purchase);
       }

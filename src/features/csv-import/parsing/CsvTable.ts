@@ -1,4 +1,4 @@
-import { normalizeText } from './cellText';
+import { normalizeWords } from './cellText';
 import { type CsvRow, getCell } from './csvRows';
 
 /** The header must be among this many first rows. The rows above it are titles. */
@@ -6,7 +6,7 @@ export const MAX_HEADER_ROW_COUNT = 30;
 
 /** Returns the key by which a column is looked up: "Odo (km)" and "ODO" both give "odo". */
 export function getColumnKey(header: string): string {
-  return normalizeText(header.split(/[(（]/)[0] ?? '').replaceAll(' ', '');
+  return normalizeWords(header.split(/[(（]/)[0] ?? '').replaceAll(' ', '');
 }
 
 /** A header and the rows below it. */
@@ -52,34 +52,4 @@ export function findTable(rows: readonly CsvRow[], ...signatures: string[][]): C
   });
   const header = rows[headerIndex];
   return header ? new CsvTable(header.cells, rows.slice(headerIndex + 1)) : null;
-}
-
-/** `key` is the title without `#`, in the form of a column key. */
-export type CsvSection = { title: string; key: string; table: CsvTable };
-
-function countFilledCells({ cells }: CsvRow): number {
-  return cells.filter((cell) => cell.trim()).length;
-}
-
-/** The header is the first row that is more than half as full as the fullest. */
-function buildSectionTable(rows: readonly CsvRow[]): CsvTable {
-  const cellCounts = rows.slice(0, MAX_HEADER_ROW_COUNT).map(countFilledCells);
-  const headerIndex = cellCounts.findIndex((count) => count * 2 > Math.max(...cellCounts));
-  return new CsvTable(rows[headerIndex]?.cells ?? [], rows.slice(headerIndex + 1));
-}
-
-/** Splits at each row whose only cell matches `titlePattern`. */
-export function splitSections(rows: readonly CsvRow[], titlePattern: RegExp): CsvSection[] {
-  const groups: { title: string; rows: CsvRow[] }[] = [];
-  for (const row of rows) {
-    const title = getCell(row, 0);
-    const isTitle = titlePattern.test(title) && countFilledCells(row) === 1;
-    if (isTitle) groups.push({ title, rows: [] });
-    else groups.at(-1)?.rows.push(row);
-  }
-  return groups.map((group) => ({
-    title: group.title,
-    key: getColumnKey(group.title.replaceAll('#', '')),
-    table: buildSectionTable(group.rows),
-  }));
 }

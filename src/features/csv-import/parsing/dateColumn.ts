@@ -1,7 +1,7 @@
 import { MIN_YEAR } from '@/src/domain/entities';
 import { addDaysToDate, type LocalDate } from '@/src/domain/localDate';
 
-import { normalizeText } from './cellText';
+import { normalizeWords } from './cellText';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -36,7 +36,7 @@ const MONTH_PATTERNS = [
 
 /** The last month name wins, because a weekday such as "mardi" comes before it. */
 function findMonthNumber(text: string): number | undefined {
-  return normalizeText(text.replace(/[\d/]/g, ' '))
+  return normalizeWords(text.replace(/[\d/]/g, ' '))
     .split(' ')
     .map((word) => MONTH_PATTERNS.findIndex((pattern) => pattern.test(word)) + 1)
     .findLast((monthNumber) => monthNumber > 0);

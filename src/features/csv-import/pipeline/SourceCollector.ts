@@ -9,7 +9,7 @@ import {
   type TableDescription,
   type VehicleDetails,
 } from '../formats/ImportFormat';
-import { normalizeText } from '../parsing/cellText';
+import { normalizeWords } from '../parsing/cellText';
 import { type CsvRow, getCell } from '../parsing/csvRows';
 import { type DateOrder, isWrittenDate } from '../parsing/dateColumn';
 import { hasNonZeroDigit } from '../parsing/numberColumn';
@@ -25,7 +25,7 @@ const MAX_VEHICLE_COUNT = 100;
 
 /** Only an id identifies a vehicle across the files of an archive. */
 function getVehicleKey(fileName: string, { id, name = '' }: VehicleDetails): string {
-  return id || `${fileName}/${normalizeText(name)}`;
+  return id || `${fileName}/${normalizeWords(name)}`;
 }
 
 /** A row with neither a date nor an odometer is a subtotal or a heading. */

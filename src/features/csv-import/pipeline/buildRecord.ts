@@ -1,5 +1,5 @@
 import { roundMoney } from '@/src/domain/decimal';
-import { LIMITS } from '@/src/domain/entities';
+import { LIMITS, type OdometerEntry, type ServiceEntry } from '@/src/domain/entities';
 import { type FuelAmounts, resolveFuelAmounts } from '@/src/domain/fuelAmounts';
 import type { LocalDate } from '@/src/domain/localDate';
 import type { LogRecord } from '@/src/domain/logRecords';
@@ -24,64 +24,54 @@ function deriveFuelAmounts(values: RowValues, hasExactValues: boolean): FuelAmou
   });
 }
 
-/** Returns the row's record in the file's units. Its notes may still exceed their limit. */
-export function buildRecord(
-  details: Exclude<RowDetails, { kind: 'skipped' }>,
-  values: RowValues,
-  hasExactValues: boolean,
+function buildFuelRecord(
+  base: OdometerEntry,
+  { fullTank, missedPrevious, note }: Extract<RowDetails, { kind: 'fuel' }>,
+  { volume, pricePerUnit, totalCost }: FuelAmounts,
 ): LogRecord | RowFailure {
-  const { id, createdAt } = PENDING_IDENTITY;
-  const { date } = values;
-  const odometer = hasExactValues ? values.odometer : values.odometer || null;
-
-  if (details.kind === 'service') {
-    const title = truncateText(details.title, LIMITS.titleLength);
-    const shop = truncateText(details.shop, LIMITS.shopLength);
-    // The notes keep the whole of a title or shop that had to be truncated.
-    const fullTexts = [details.title, details.shop].filter(
-      (text) => text !== title && text !== shop,
-    );
-    const notes = joinTexts([...fullTexts, details.notes], '\n') || null;
-    const cost = roundMoney(values.totalCost ?? 0);
-    return {
-      kind: 'service',
-      entry: {
-        id,
-        vehicleId: id,
-        createdAt,
-        date,
-        odometer,
-        types: details.types,
-        title,
-        cost,
-        shop: shop || null,
-        notes,
-      },
-    };
-  }
-
-  if (odometer === null) return { reason: 'The odometer is missing.' };
-  if (details.kind === 'odometer') {
-    return { kind: 'odometer', entry: { id, vehicleId: id, createdAt, date, odometer } };
-  }
-
-  const { volume, pricePerUnit, totalCost } = deriveFuelAmounts(values, hasExactValues);
   if (!volume) return { reason: 'The volume is missing.' };
-  const { fullTank, missedPrevious, note } = details;
   return {
     kind: 'fuel',
     entry: {
-      id,
-      vehicleId: id,
-      createdAt,
-      date,
-      odometer,
       volume,
       pricePerUnit,
       totalCost: totalCost ?? 0,
       fullTank,
       missedPrevious,
       note: note || null,
+      ...base,
     },
   };
+}
+
+function buildServiceRecord(
+  base: Pick<ServiceEntry, keyof OdometerEntry>,
+  details: Extract<RowDetails, { kind: 'service' }>,
+  cost: number,
+): LogRecord {
+  const title = truncateText(details.title, LIMITS.titleLength);
+  const shop = truncateText(details.shop, LIMITS.shopLength);
+  // The notes keep the whole of a title or shop that had to be truncated.
+  const fullTexts = [details.title, details.shop].filter((text) => text !== title && text !== shop);
+  const notes = joinTexts([...fullTexts, details.notes], '\n') || null;
+  return {
+    kind: 'service',
+    entry: { types: details.types, title, cost, shop: shop || null, notes, ...base },
+  };
+}
+
+/** Returns the row's record in the file's units. Its notes may still exceed their limit. */
+export function buildRecord(
+  details: Exclude<RowDetails, { kind: 'skipped' }>,
+  values: RowValues,
+  hasExactValues: boolean,
+): LogRecord | RowFailure {
+  const odometer = hasExactValues ? values.odometer : values.odometer || null;
+  const base = { vehicleId: PENDING_IDENTITY.id, date: values.date, ...PENDING_IDENTITY };
+  if (details.kind === 'service') {
+    return buildServiceRecord({ odometer, ...base }, details, roundMoney(values.totalCost ?? 0));
+  }
+  if (odometer === null) return { reason: 'The odometer is missing.' };
+  if (details.kind === 'odometer') return { kind: 'odometer', entry: { odometer, ...base } };
+  return buildFuelRecord({ odometer, ...base }, details, deriveFuelAmounts(values, hasExactValues));
 }

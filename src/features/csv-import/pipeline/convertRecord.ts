@@ -22,7 +22,8 @@ import {
 
 import type { RowFailure } from './buildRecord';
 import { SKIP_REASONS } from '../formats/ImportFormat';
-import { type SourceFuelUnit, truncateText } from '../parsing/cellText';
+import { truncateText } from '../parsing/cellText';
+import type { SourceFuelUnit } from '../parsing/unitNames';
 
 export type RecordUnits = { distanceUnit: DistanceUnit; fuelUnit: SourceFuelUnit };
 

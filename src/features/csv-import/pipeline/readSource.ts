@@ -3,10 +3,14 @@ import type { LocalDate } from '@/src/domain/localDate';
 import type { DescribedFile, ImportDocument } from './recognizeFiles';
 import type { ImportEnvironment } from './rowValues';
 import { type SkippedRow, SourceCollector, type SourceVehicle } from './SourceCollector';
-import { type ColumnAnswers, type ColumnMatching, matchColumns } from '../formats/columnMatching';
 import type { SourceUnits } from '../formats/ImportFormat';
-import { describeSpreadsheet, detectHeaderUnits } from '../formats/spreadsheet';
 import { type DateOrder, type DateOrderCandidates, findDateOrders } from '../parsing/dateColumn';
+import {
+  type ColumnAnswers,
+  type ColumnMatching,
+  matchColumns,
+} from '../spreadsheet/columnMatching';
+import { describeSpreadsheet, detectHeaderUnits } from '../spreadsheet/describeSpreadsheet';
 
 /** A document's records in file order, before units and target vehicles are applied. */
 export type ImportSource = {

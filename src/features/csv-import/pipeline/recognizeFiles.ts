@@ -3,16 +3,16 @@ import { UserFacingError } from '@/src/lib/UserFacingError';
 
 import type { CsvFile } from './readCsvFiles';
 import { BRIMLOG_FORMAT } from '../formats/brimlog';
-import { type ColumnProfile, profileColumns } from '../formats/columnProfiles';
 import { DRIVVO_FORMAT } from '../formats/drivvo';
 import { FUELIO_FORMAT } from '../formats/fuelio';
 import { FUELLY_IOS_FORMAT, FUELLY_WEB_FORMAT } from '../formats/fuelly';
 import type { FileDescription, ImportFormat } from '../formats/ImportFormat';
 import { LUBELOGGER_FORMAT } from '../formats/lubeLogger';
 import { ROAD_TRIP_FORMAT } from '../formats/roadTrip';
-import { findSpreadsheetTable } from '../formats/spreadsheet';
 import { SPRITMONITOR_FORMAT } from '../formats/spritmonitor';
 import type { CsvTable } from '../parsing/CsvTable';
+import { type ColumnProfile, profileColumns } from '../spreadsheet/columnProfiles';
+import { findSpreadsheetTable } from '../spreadsheet/findSpreadsheetTable';
 
 const FORMATS = [
   BRIMLOG_FORMAT,

@@ -4,12 +4,12 @@ import type { RecordKind } from '@/src/domain/logRecords';
 import type { DecimalMark } from '@/src/domain/numberParsing';
 
 import type { RowFailure, RowValues } from './buildRecord';
-import { COLUMN_LABELS } from '../formats/headerRules';
 import type { NumberField, TableDescription } from '../formats/ImportFormat';
 import { truncateText } from '../parsing/cellText';
 import { type CsvRow, getCell } from '../parsing/csvRows';
 import { type DateOrder, parseDate } from '../parsing/dateColumn';
 import { createNumberParser, detectDecimalMark, type NumberParser } from '../parsing/numberColumn';
+import { COLUMN_LABELS } from '../spreadsheet/headerRules';
 
 /** What the phone contributes to reading a file. */
 export type ImportEnvironment = { today: LocalDate; groupingSeparator: string };

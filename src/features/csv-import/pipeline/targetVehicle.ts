@@ -5,7 +5,7 @@ import type { VehicleUnits } from '@/src/domain/units';
 import { PENDING_IDENTITY } from './buildRecord';
 import type { SourceVehicle } from './SourceCollector';
 import type { VehicleDetails } from '../formats/ImportFormat';
-import { normalizeText, truncateText } from '../parsing/cellText';
+import { normalizeWords, truncateText } from '../parsing/cellText';
 
 const DEFAULT_VEHICLE_NAME = 'My car';
 
@@ -30,9 +30,9 @@ export function findMatchingVehicle(
   candidates: readonly Vehicle[],
   recordsByVehicleId: ReadonlyMap<string, readonly LogRecord[]>,
 ): Vehicle | null {
-  const sourceName = normalizeText(source.details.name ?? '');
+  const sourceName = normalizeWords(source.details.name ?? '');
   const nameMatches = candidates.filter(
-    ({ name }) => sourceName && normalizeText(name) === sourceName,
+    ({ name }) => sourceName && normalizeWords(name) === sourceName,
   );
   return (
     candidates.find(({ id }) => id === source.details.id) ??

@@ -8,10 +8,10 @@ import { Notice } from '@/src/components/common/Notice';
 import { SectionHeading } from '@/src/components/common/SectionHeading';
 import { useDialogs } from '@/src/hooks/useDialogs';
 
-import type { ColumnMatching } from '../formats/columnMatching';
-import type { ColumnProfile } from '../formats/columnProfiles';
-import { COLUMN_FIELDS, COLUMN_LABELS, type ColumnField } from '../formats/headerRules';
 import { truncateText } from '../parsing/cellText';
+import type { ColumnMatching } from '../spreadsheet/columnMatching';
+import type { ColumnProfile } from '../spreadsheet/columnProfiles';
+import { COLUMN_FIELDS, COLUMN_LABELS, type ColumnField } from '../spreadsheet/headerRules';
 
 type Props = {
   matching: ColumnMatching;

@@ -1,4 +1,4 @@
-import { normalizeText } from '../parsing/cellText';
+import { normalizeWords } from '../parsing/cellText';
 import type { CsvTable } from '../parsing/CsvTable';
 
 /** What a spreadsheet column can be matched to, as the screen names it. */
@@ -23,6 +23,7 @@ export const COLUMN_LABELS = {
 
 export type ColumnField = keyof typeof COLUMN_LABELS;
 export const COLUMN_FIELDS = Object.keys(COLUMN_LABELS) as ColumnField[];
+export type ColumnIndexes = Partial<Record<ColumnField, number>>;
 
 /** `reading` is a number column whose values look like an odometer's and not like trips. */
 export type ColumnContent = 'date' | 'serialDate' | 'number' | 'reading' | 'flag' | 'text';
@@ -62,7 +63,7 @@ export const HEADER_RULES: HeaderRule[] = [
   createRule(
     ['fullTank'],
     'flag',
-    'full|fill|^tank$|tankart|\\bvol(l|ge|$)|plein|pieno|lleno|cheio|complet|pe[lł]n|\\bpln|полн|満タン',
+    'full|fill|^tank$|tankart|\\bvol(l|ge|$)|plein|pieno|lleno|cheio|complet|peln|\\bpln|полн|満タン',
   ),
   // Derived figures and other numbers that are not imported.
   createRule(
@@ -148,7 +149,7 @@ const MAX_HEADER_LENGTH = 80;
 
 /** Returns the form of `header` that the rules' patterns match. */
 export function normalizeHeader(header: string): string {
-  return normalizeText(header).slice(0, MAX_HEADER_LENGTH);
+  return normalizeWords(header).slice(0, MAX_HEADER_LENGTH);
 }
 
 /** True when `header` names something that can be imported. */

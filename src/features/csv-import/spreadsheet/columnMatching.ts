@@ -3,6 +3,7 @@ import {
   COLUMN_FIELDS,
   COLUMN_LABELS,
   type ColumnField,
+  type ColumnIndexes,
   HEADER_RULES,
   normalizeHeader,
 } from './headerRules';
@@ -12,7 +13,7 @@ export type ColumnAnswers = Partial<Record<ColumnField, number | null>>;
 
 export type ColumnMatching = {
   profiles: ColumnProfile[];
-  columns: Partial<Record<ColumnField, number>>;
+  columns: ColumnIndexes;
   /** The fields that the owner must choose a column for, each with its question. */
   questions: Partial<Record<ColumnField, string>>;
 };
@@ -125,7 +126,7 @@ function findQuestions(
 /** Matches columns to fields by header and content. `answers` take precedence. */
 export function matchColumns(profiles: ColumnProfile[], answers: ColumnAnswers): ColumnMatching {
   const matches = matchHeaders(profiles, answers);
-  const columns: ColumnMatching['columns'] = {};
+  const columns: ColumnIndexes = {};
   for (const field of COLUMN_FIELDS) columns[field] = matches[field] ?? undefined;
   return { profiles, columns, questions: findQuestions(profiles, matches) };
 }

@@ -1,8 +1,8 @@
 import { type ColumnContent, HEADER_RULES, type HeaderRule, normalizeHeader } from './headerRules';
-import { parseFullTankFlag } from '../parsing/cellText';
 import { getCell } from '../parsing/csvRows';
 import type { CsvTable } from '../parsing/CsvTable';
 import { isSerialDate, isWrittenDate } from '../parsing/dateColumn';
+import { parseFullTankFlag } from '../parsing/flags';
 import { createNumberParser, detectDecimalMark, isPlaceholder } from '../parsing/numberColumn';
 
 /** What a spreadsheet column's header and first values say about it. */
