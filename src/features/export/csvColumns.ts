@@ -48,12 +48,14 @@ export const CSV_HEADERS = {
     shop: 'Shop',
     notes: 'Notes',
     photoCount: 'Photos',
+    fuelUnit: 'Fuel unit',
     ...IDENTITY_HEADERS,
-  } satisfies CsvHeaders<ServiceEntry, VehicleField | 'currencySymbol' | 'photoCount'>,
+  } satisfies CsvHeaders<ServiceEntry, VehicleField | 'fuelUnit' | 'currencySymbol' | 'photoCount'>,
   odometerEntries: {
     ...ENTRY_HEADERS,
+    fuelUnit: 'Fuel unit',
     ...IDENTITY_HEADERS,
-  } satisfies CsvHeaders<OdometerEntry, VehicleField>,
+  } satisfies CsvHeaders<OdometerEntry, VehicleField | 'fuelUnit'>,
   reminders: {
     vehicleName: 'Vehicle',
     title: 'Title',

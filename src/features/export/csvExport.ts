@@ -55,6 +55,7 @@ function buildServiceRows(source: RowSource): CsvRow<'serviceEntries'>[] {
   return serviceEntries.filter(source.isInRange).map((entry) => ({
     vehicleName: vehicle.name,
     distanceUnit: vehicle.distanceUnit,
+    fuelUnit: vehicle.fuelUnit,
     currencySymbol: settings.currencySymbol,
     photoCount: getPhotos('service', entry.id).length,
     ...entry,
@@ -68,6 +69,7 @@ function buildOdometerRows(source: RowSource): CsvRow<'odometerEntries'>[] {
   return odometerEntries.filter(source.isInRange).map((entry) => ({
     vehicleName: vehicle.name,
     distanceUnit: vehicle.distanceUnit,
+    fuelUnit: vehicle.fuelUnit,
     ...entry,
   }));
 }

@@ -5,10 +5,17 @@ import { CSV_BASE_NAMES } from '@/src/features/export/csvColumns';
 import { buildCsv } from '@/src/features/export/csvExport';
 
 import { previewImport } from './previewImport';
-import { createFuelEntry, createGarageRecords } from '../../support/factories';
+import {
+  createFuelEntry,
+  createGarageRecords,
+  createOdometerEntry,
+  createServiceEntry,
+} from '../../support/factories';
 import { garageArbitrary } from '../../support/garageArbitrary';
 import { openTestRepository } from '../../support/openTestRepository';
 import { createZipArchive } from '../../support/zipArchives';
+
+const SETTINGS = { economyDisplay: 'auto', currencySymbol: '$' };
 
 function exportArchive(records, settings) {
   const files = Object.entries(CSV_BASE_NAMES).map(([kind, baseName]) => [
@@ -69,8 +76,14 @@ it('adds nothing to the garage that the export came from', async () => {
 it('reads a single exported file, with its escaped formula', async () => {
   const note = '=1+1, "café"\nsecond line';
   const records = createGarageRecords({ fuelEntries: [createFuelEntry({ odometer: 0, note })] });
-  const preview = await previewImport(
-    buildCsv('fuelEntries', records, { economyDisplay: 'auto', currencySymbol: '$' }),
-  );
+  const preview = await previewImport(buildCsv('fuelEntries', records, SETTINGS));
   expect(preview).toMatchObject({ format: 'brimlog', fuelEntries: [{ odometer: 0, note }] });
+});
+
+it.each([
+  ['serviceEntries', createServiceEntry()],
+  ['odometerEntries', createOdometerEntry()],
+])('asks nothing about a single exported file of %s', async (kind, entry) => {
+  const text = buildCsv(kind, createGarageRecords({ [kind]: [entry] }), SETTINGS);
+  expect((await previewImport(text)).questions).toEqual({});
 });
