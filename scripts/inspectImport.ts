@@ -21,8 +21,10 @@ import {
   recognizeFiles,
 } from '@/src/features/csv-import/pipeline/recognizeFiles';
 import { summarizePlan } from '@/src/features/csv-import/pipeline/summarizePlan';
-import type { ColumnAnswers } from '@/src/features/csv-import/spreadsheet/columnMatching';
-import { COLUMN_FIELDS } from '@/src/features/csv-import/spreadsheet/headerRules';
+import {
+  COLUMN_FIELDS,
+  type ColumnAnswers,
+} from '@/src/features/csv-import/spreadsheet/columnFields';
 import type { ByteSource } from '@/src/lib/byteSource';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 
@@ -152,8 +154,15 @@ async function inspectImport(): Promise<void> {
   console.log(JSON.stringify(buildReport(document, plan), null, 2));
 }
 
+/** The message replaces the report. A terminal still shows it when the report is redirected. */
+function printMessage(message: string): void {
+  console.log(message);
+  if (!process.stdout.isTTY) console.error(message);
+}
+
 inspectImport().catch((error: NodeJS.ErrnoException) => {
   if (error.code?.startsWith('ERR_PARSE_ARGS')) console.error(`${error.message}\n${USAGE}`);
-  else console.error(error instanceof UserFacingError ? error.message : error);
+  else if (error instanceof UserFacingError) printMessage(error.message);
+  else console.error(error);
   process.exitCode = 1;
 });

@@ -10,19 +10,35 @@ const FUELLY_TEXT = [
   'Pickup,42000,0,10,3.5,2024-03-05',
 ].join('\n');
 
-async function pickFile(content, records) {
+async function openImportScreen(content, records) {
   const app = await renderApp(records);
   const uri = app.adapters.writeCacheFile('csv', Buffer.from(content));
   app.adapters.documentPicker.pickDocument.mockResolvedValueOnce({ uri, name: 'history.csv' });
   await pressButton('Settings');
   await pressButton('Import from another app');
-  await pressButton('Choose a file');
   return { ...app, uri };
+}
+
+async function pickFile(content, records) {
+  const app = await openImportScreen(content, records);
+  await pressButton('Choose a file');
+  return app;
 }
 
 async function getFuelEntries(repository) {
   return (await repository.getGarageRecords()).fuelEntries;
 }
+
+it('shows that it is reading before it parses the file', async () => {
+  await openImportScreen(FUELLY_TEXT);
+
+  await act(
+    async () => void fireEvent.press(screen.getByRole('button', { name: 'Choose a file' })),
+  );
+
+  expect(screen.getByRole('button', { name: 'Reading your file…' })).toBeBusy();
+  await advanceTime();
+});
 
 it('previews the source, the period, the economy and the latest records', async () => {
   await pickFile(FUELLY_TEXT);
@@ -81,6 +97,14 @@ it('imports only after the units and the date order are answered', async () => {
     vehicles: [{ distanceUnit: 'mi', fuelUnit: 'L' }],
     fuelEntries: [{ date: '2024-03-04' }],
   });
+});
+
+it('reads an unmarked price as pence once the owner answers miles', async () => {
+  await pickFile('Date,Odometer,Litres,Price per litre\n2024-03-05,42000,40,149.9');
+
+  await pressControl('radio', 'mi');
+
+  expect(screen.getByText('$59.96')).toBeOnTheScreen();
 });
 
 it('asks about an ambiguous column before the preview', async () => {

@@ -15,8 +15,8 @@ import {
 import { findOpenQuestions, type OpenQuestions } from './pipeline/questions';
 import { type ImportSource, readSource, type SourceAnswers } from './pipeline/readSource';
 import type { ImportDocument } from './pipeline/recognizeFiles';
+import type { ColumnField } from './spreadsheet/columnFields';
 import { assignColumn } from './spreadsheet/columnMatching';
-import type { ColumnField } from './spreadsheet/headerRules';
 
 /** `garage` is the stored data at the time that the file was picked. */
 export type PickedImport = { document: ImportDocument; garage: GarageRecords };
@@ -39,9 +39,10 @@ export function useImportSession({ document, garage }: PickedImport): ImportSess
   const [sourceAnswers, setSourceAnswers] = useState<SourceAnswers>({});
   const [planAnswers, setPlanAnswers] = useState<PlanAnswers>({});
 
+  const { distanceUnit } = planAnswers;
   const source = useMemo(
-    () => readSource(document, sourceAnswers, { today, groupingSeparator }),
-    [document, sourceAnswers, today, groupingSeparator],
+    () => readSource(document, { distanceUnit, ...sourceAnswers }, { today, groupingSeparator }),
+    [document, sourceAnswers, distanceUnit, today, groupingSeparator],
   );
   const plan = useMemo(
     () => planImport(source, planAnswers, garage),

@@ -66,6 +66,18 @@ describe('Fuelio', () => {
     expect(preview.skippedRows).toHaveLength(1);
   });
 
+  it('reads the volume under a header that is only its unit', async () => {
+    const preview = await previewImport([
+      '## Log',
+      'Data,Odo (km),kWh,Full',
+      '2024-04-03,1000,41.5,1',
+    ]);
+    expect(preview).toMatchObject({
+      vehicle: { fuelUnit: 'kWh' },
+      fuelEntries: [{ volume: 41.5 }],
+    });
+  });
+
   it('maps a translated category by its id and keeps its name', async () => {
     const { serviceEntries } = await previewImport(
       buildFuelioLines({ costRows: ['D1,20.04.2024,0,7,,12,0,0'] }),
@@ -128,6 +140,14 @@ describe('Fuelly', () => {
       { types: ['oil', 'tires'], title: 'Engine oil, tire rotation', cost: 70 },
     ]);
     expect(preview.skippedRows).toEqual([[3, 'Purchases and sales are not imported.']]);
+  });
+
+  it('asks only for the distance unit of the iOS export', async () => {
+    const { questions } = await previewImport([
+      'Type,Date,Odometer,Filled Up,Liters,Total Cost',
+      'Gas,2024-02-10,5400,Full,25,$40.00',
+    ]);
+    expect(Object.keys(questions)).toEqual(['distanceUnit']);
   });
 
   it('reads both kinds of row from the iOS export', async () => {

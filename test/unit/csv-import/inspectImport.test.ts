@@ -32,10 +32,7 @@ it('prints the totals and the economy as one JSON object', () => {
   });
 });
 
-it('prints an open question and exits with 1', () => {
-  expect(inspectImport(TEXT, [])).toMatchObject({
-    status: 1,
-    stdout: '',
-    stderr: expect.stringContaining('Is “Price” the total cost or the unit price?'),
-  });
+it('prints an open question to both redirected streams and exits with 1', () => {
+  const question = expect.stringContaining('Is “Price” the total cost or the unit price?');
+  expect(inspectImport(TEXT, [])).toMatchObject({ status: 1, stdout: question, stderr: question });
 });

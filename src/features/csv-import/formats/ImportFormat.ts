@@ -27,7 +27,8 @@ export type TableDescription = {
   columns: Partial<Record<'date' | NumberField, number>>;
   /** The spelling that the file declares, such as `dd.MM.yyyy`. */
   datePattern?: string;
-  isPriceInHundredths?: boolean;
+  /** The fields whose column is in pence or cents. */
+  fieldsInHundredths?: NumberField[];
   /** True when 0 is a value and no amount needs deriving. Other apps write 0 for "absent". */
   hasExactValues?: boolean;
   /** Returns the row's vehicle, with the units of that row. */
@@ -39,6 +40,8 @@ export type FileDescription = {
   tables: TableDescription[];
   /** Vehicles to import even when they have no records. */
   vehicles?: VehicleDetails[];
+  /** Units that the headers suggest. The owner can change them. */
+  headerUnits?: Partial<SourceUnits>;
 };
 
 export type ImportFormat = {

@@ -121,11 +121,10 @@ function describeServiceSection(
   };
 }
 
+/** A spreadsheet can have the same title, with its date in another column. */
 function isServiceSection({ key, table }: CsvSection): boolean {
-  return (
-    SERVICE_SECTION_PATTERN.test(key) &&
-    findColumnByHeader(table, 'date') !== SERVICE_COLUMNS.odometer
-  );
+  const dateColumn = findColumnByHeader(table, 'date') ?? SERVICE_COLUMNS.date;
+  return SERVICE_SECTION_PATTERN.test(key) && dateColumn === SERVICE_COLUMNS.date;
 }
 
 export const DRIVVO_FORMAT: ImportFormat = {

@@ -40,6 +40,11 @@ const SERVICE_TYPES_BY_CATEGORY_ID: Record<number, ServiceType> = {
 type SettingGetter = (key: string) => string;
 type Tank = { tankNumber: number; fuelUnit: SourceFuelUnit | null };
 
+/** The header is "Fuel (litres)" for a liquid, and only the unit, such as "kg", for other fuels. */
+function findVolumeColumn(log: CsvTable): number | undefined {
+  return log.findColumn('fuel', ...log.columnKeys.filter(detectFuelUnit));
+}
+
 function getTankNumber(log: CsvTable, row: CsvRow): number {
   return parseInt(log.getText(row, 'tanknumber'), 10) || 1;
 }
@@ -51,7 +56,7 @@ function selectTank(log: CsvTable, getSetting: SettingGetter): Tank {
     return FUEL_UNITS_BY_CODE[parseInt(getSetting(unitKey), 10)] ?? null;
   }
 
-  const headerUnit = detectFuelUnit(log.getHeader(log.findColumn('fuel')));
+  const headerUnit = detectFuelUnit(log.getHeader(findVolumeColumn(log)));
   const firstTank = {
     tankNumber: 1,
     fuelUnit: getTankUnit('tank1type', 'fuelunit') ?? headerUnit,
@@ -70,7 +75,7 @@ function describeLog(log: CsvTable, tank: Tank): TableDescription {
     columns: {
       date: log.findColumn('data', 'date'),
       odometer: log.findColumn('odo'),
-      volume: log.findColumn('fuel'),
+      volume: findVolumeColumn(log),
       pricePerUnit: log.findColumn('volumeprice'),
       totalCost: log.findColumn('price'),
     },
@@ -171,7 +176,7 @@ export const FUELIO_FORMAT: ImportFormat = {
     if (sections.some(({ key, table }) => /^(log|costs)$/.test(key) && table.hasColumns('odo'))) {
       return { tables: groupSectionsByVehicle(sections).flatMap(describeVehicleSections) };
     }
-    const log = findTable(rows, ['data', 'odo', 'fuel', 'full'], ['odo', 'fuel', 'volumeprice']);
+    const log = findTable(rows, ['data', 'odo', 'fuel', 'full'], ['odo', 'volumeprice']);
     return log && { tables: describeVehicleSections([{ title: '', key: 'log', table: log }]) };
   },
 };

@@ -117,6 +117,8 @@ export const FUELLY_IOS_FORMAT: ImportFormat = {
   label: 'Fuelly export',
   describeFile(rows) {
     const table = findTable(rows, ['type', 'filledup', 'odometer', 'totalcost']);
-    return table && { tables: [describeIosTable(table)] };
+    if (!table) return null;
+    const fuelUnit = detectFuelUnit(table.getHeader(table.findColumn(...VOLUME_KEYS)));
+    return { tables: [describeIosTable(table)], headerUnits: { fuelUnit } };
   },
 };

@@ -4,6 +4,7 @@ import { joinTexts } from '../parsing/cellText';
 import type { CsvRow } from '../parsing/csvRows';
 import { type CsvTable, findTable, getColumnKey } from '../parsing/CsvTable';
 import { isFullTank, isMarked } from '../parsing/flags';
+import { detectDecimalMark } from '../parsing/numberColumn';
 import { isKnownHeader } from '../spreadsheet/headerRules';
 
 const COLUMN_KEY_PATTERN =
@@ -13,7 +14,9 @@ const COLUMN_KEY_PATTERN =
 function hasSpreadsheetColumns(table: CsvTable): boolean {
   if (table.hasColumns('isfilltofull')) return false;
   return table.headers.some(
-    (header) => !COLUMN_KEY_PATTERN.test(getColumnKey(header)) && isKnownHeader(header),
+    (header, index) =>
+      !COLUMN_KEY_PATTERN.test(getColumnKey(header)) &&
+      (isKnownHeader(header) || detectDecimalMark(table.getValues(index)) !== null),
   );
 }
 

@@ -36,13 +36,25 @@ const TYPE_PATTERNS: [ServiceType, RegExp][] = [
   ],
 ];
 
+/** Words for work that has no type of its own. */
+const OTHER_SERVICE_PATTERN =
+  /servi[cz](?!e station)|maint|expense|replac|change|install|filter|fluid|battery|belt|plugs|wiper|bulb|coolant|\bparts\b|wartung|wechsel|entretien|manuten|mantenim|onderhoud|serwis|замен/;
+/** "Diesel oil", "Fuel expense" and "Self service" also contain a word for a service. */
+const FUEL_WORD_PATTERN = /fuel(?! filter)|diesel|\bgas|napedow|^self/;
+
 /** Returns the types that `text` names, or an empty list. */
-export function detectServiceTypes(text: string): ServiceType[] {
+function detectServiceTypes(text: string): ServiceType[] {
   const words = normalizeWords(text);
   const types = TYPE_PATTERNS.filter(([, pattern]) => pattern.test(words)).map(([type]) => type);
   // "Parking brake" is maintenance, and "parking tax" is one expense.
   const maintenanceTypes = types.filter((type) => !isExpenseOnly([type]));
   return maintenanceTypes.length > 0 ? maintenanceTypes : types.slice(-1);
+}
+
+export function isServiceText(text: string): boolean {
+  const words = normalizeWords(text);
+  if (FUEL_WORD_PATTERN.test(words)) return false;
+  return OTHER_SERVICE_PATTERN.test(words) || detectServiceTypes(words).length > 0;
 }
 
 type ServiceTexts = {

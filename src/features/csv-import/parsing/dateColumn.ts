@@ -15,7 +15,7 @@ const MAX_DATE_LENGTH = 80;
 const SERIAL_EPOCH = '1899-12-30';
 const SERIAL_PATTERN = /^([2-5]\d{4})([.,]\d+)?$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:$|[ T])/;
-const NUMERIC_DATE_PATTERN = /\d ?[-/.\\ 年년] ?\d+ ?[-/.\\ 月월] ?\d/;
+const NUMERIC_DATE_PATTERN = /^\D*(\d+) ?[-/.\\ 年년] ?(\d\d?) ?[-/.\\ 月월] ?(\d+)(?![-/.,]?\d)/;
 const TIME_PATTERN = /\d\d?:\d\d(:\d\d([.,]\d+)?)?( ?(gmt|utc)?[+-]\d\d(:?\d\d)?)?/i;
 
 /** January to December in English and the larger European languages. */
@@ -52,8 +52,8 @@ function splitDate(text: string): DateParts | null {
   const dateText = text.replace(TIME_PATTERN, ' ');
   const numbers = dateText.match(/\d+/g) ?? [];
   const [first = '', second = ''] = numbers;
-  if (numbers.length === 3 && NUMERIC_DATE_PATTERN.test(dateText)) {
-    return { numbers, order: first.length === 4 ? 'ymd' : null };
+  if (NUMERIC_DATE_PATTERN.test(dateText)) {
+    return { numbers: numbers.slice(0, 3), order: first.length === 4 ? 'ymd' : null };
   }
 
   const monthNumber = numbers.length === 2 ? findMonthNumber(dateText) : undefined;

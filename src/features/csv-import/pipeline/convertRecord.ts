@@ -38,7 +38,7 @@ export function hasOverlongNotes(record: LogRecord): boolean {
   return notes !== null && notes.length > LIMITS.notesLength;
 }
 
-function fitNotes(notes: string | null): string | null {
+function truncateNotes(notes: string | null): string | null {
   return notes && truncateText(notes, LIMITS.notesLength);
 }
 
@@ -54,29 +54,37 @@ function createRangeFailure({ issues }: ZodError): RowFailure {
 export function convertRecord(
   record: LogRecord,
   units: RecordUnits,
-  to: VehicleUnits,
+  targetUnits: VehicleUnits,
 ): LogRecord | RowFailure {
-  const from = { distanceUnit: units.distanceUnit, fuelUnit: getStoredFuelUnit(units.fuelUnit) };
+  const sourceUnits = {
+    distanceUnit: units.distanceUnit,
+    fuelUnit: getStoredFuelUnit(units.fuelUnit),
+  };
   switch (record.kind) {
     case 'fuel': {
       if (units.fuelUnit === 'kg') return { reason: SKIP_REASONS.gas };
-      if (!canConvertVolume(from.fuelUnit, to.fuelUnit)) return { reason: SKIP_REASONS.secondTank };
-      const entry = { ...record.entry, note: fitNotes(record.entry.note) };
+      if (!canConvertVolume(sourceUnits.fuelUnit, targetUnits.fuelUnit))
+        return { reason: SKIP_REASONS.secondTank };
+      const entry = { ...record.entry, note: truncateNotes(record.entry.note) };
       if (units.fuelUnit === 'ukGal') {
         entry.volume *= LITRES_PER_UK_GALLON;
         entry.pricePerUnit &&= entry.pricePerUnit / LITRES_PER_UK_GALLON;
       }
-      const { data, error } = fuelEntrySchema.safeParse(convertFuelEntry(entry, from, to));
+      const { data, error } = fuelEntrySchema.safeParse(
+        convertFuelEntry(entry, sourceUnits, targetUnits),
+      );
       return error ? createRangeFailure(error) : { kind: 'fuel', entry: data };
     }
     case 'service': {
-      const entry = { ...record.entry, notes: fitNotes(record.entry.notes) };
-      const { data, error } = serviceEntrySchema.safeParse(convertServiceEntry(entry, from, to));
+      const entry = { ...record.entry, notes: truncateNotes(record.entry.notes) };
+      const { data, error } = serviceEntrySchema.safeParse(
+        convertServiceEntry(entry, sourceUnits, targetUnits),
+      );
       return error ? createRangeFailure(error) : { kind: 'service', entry: data };
     }
     case 'odometer': {
       const { data, error } = odometerEntrySchema.safeParse(
-        convertOdometerEntry(record.entry, from, to),
+        convertOdometerEntry(record.entry, sourceUnits, targetUnits),
       );
       return error ? createRangeFailure(error) : { kind: 'odometer', entry: data };
     }

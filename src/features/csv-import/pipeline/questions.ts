@@ -1,10 +1,17 @@
 import type { ImportPlan } from './planImport';
 import type { ImportSource, SourceAnswers } from './readSource';
+import type { DateOrder } from '../parsing/dateColumn';
 
 /** The unanswered questions, in the owner's words. An import must not start while there is one. */
 export type OpenQuestions = Partial<
   Record<'columns' | 'dateOrder' | 'distanceUnit' | 'fuelUnit', string>
 >;
+
+const FIRST_PART_NAMES: Record<DateOrder, string> = {
+  dmy: 'the day',
+  mdy: 'the month',
+  ymd: 'the year',
+};
 
 export function findOpenQuestions(
   source: ImportSource,
@@ -17,9 +24,7 @@ export function findOpenQuestions(
 
   const questions: OpenQuestions = {};
   if (ambiguousDates && !ambiguousDates.orders.some((order) => order === answers.dateOrder)) {
-    const parts = ambiguousDates.orders.map(
-      (order) => ({ dmy: 'the day', mdy: 'the month', ymd: 'the year' })[order],
-    );
+    const parts = ambiguousDates.orders.map((order) => FIRST_PART_NAMES[order]);
     questions.dateOrder = `Does the date ${ambiguousDates.example} start with ${parts.join(' or ')}?`;
   }
   if (plan.openUnits.distanceUnit === null) {

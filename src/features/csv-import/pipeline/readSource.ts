@@ -1,16 +1,14 @@
 import type { LocalDate } from '@/src/domain/localDate';
+import type { DistanceUnit } from '@/src/domain/units';
 
 import type { DescribedFile, ImportDocument } from './recognizeFiles';
 import type { ImportEnvironment } from './rowValues';
 import { type SkippedRow, SourceCollector, type SourceVehicle } from './SourceCollector';
 import type { SourceUnits } from '../formats/ImportFormat';
 import { type DateOrder, type DateOrderCandidates, findDateOrders } from '../parsing/dateColumn';
-import {
-  type ColumnAnswers,
-  type ColumnMatching,
-  matchColumns,
-} from '../spreadsheet/columnMatching';
-import { describeSpreadsheet, detectHeaderUnits } from '../spreadsheet/describeSpreadsheet';
+import type { ColumnAnswers } from '../spreadsheet/columnFields';
+import { type ColumnMatching, matchColumns } from '../spreadsheet/columnMatching';
+import { describeSpreadsheet } from '../spreadsheet/describeSpreadsheet';
 
 /** A document's records in file order, before units and target vehicles are applied. */
 export type ImportSource = {
@@ -20,11 +18,15 @@ export type ImportSource = {
   ambiguousDates: DateOrderCandidates | null;
   /** Null unless the document is a spreadsheet. */
   columnMatching: ColumnMatching | null;
-  /** The units that a spreadsheet's headers name. */
+  /** The units that the headers suggest. */
   headerUnits: Partial<SourceUnits>;
 };
 
-export type SourceAnswers = { dateOrder?: DateOrder; columns?: ColumnAnswers };
+export type SourceAnswers = {
+  dateOrder?: DateOrder;
+  columns?: ColumnAnswers;
+  distanceUnit?: DistanceUnit;
+};
 
 /** One app wrote all tables of a file, so their date columns count as one. */
 function findFileDateOrders({ tables }: DescribedFile, today: LocalDate): DateOrderCandidates {
@@ -55,7 +57,7 @@ function readFiles(
     skippedRows,
     ambiguousDates,
     columnMatching: null,
-    headerUnits: {},
+    headerUnits: files[0]?.headerUnits ?? {},
   };
 }
 
@@ -67,10 +69,6 @@ export function readSource(
   if (document.kind === 'export') return readFiles(document.files, answers, environment);
 
   const columnMatching = matchColumns(document.profiles, answers.columns ?? {});
-  const tables = describeSpreadsheet(document.table, columnMatching.columns);
-  return {
-    ...readFiles([{ name: '', tables }], answers, environment),
-    columnMatching,
-    headerUnits: detectHeaderUnits(document.table, columnMatching.columns),
-  };
+  const description = describeSpreadsheet(document.table, columnMatching, answers.distanceUnit);
+  return { ...readFiles([{ name: '', ...description }], answers, environment), columnMatching };
 }

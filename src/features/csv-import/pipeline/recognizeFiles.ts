@@ -50,11 +50,16 @@ function recognizeExport({
   return null;
 }
 
+/** Odometer readings can look like serial dates, so another field's header rules those out. */
+function canHoldDates({ contents, rule }: ColumnProfile): boolean {
+  return contents.date || (contents.serialDate && !rule?.fields.some((field) => field !== 'date'));
+}
+
 function recognizeSpreadsheet({ rows }: CsvFile): ImportDocument {
   const table = findSpreadsheetTable(rows);
   assertRowCountWithinLimit([table]);
   const profiles = profileColumns(table);
-  if (!profiles.some(({ contents }) => contents.date || contents.serialDate)) {
+  if (!profiles.some(canHoldDates)) {
     throw new UserFacingError(
       'No column of dates was found. Each record needs a day, month and year, such as 2024-03-31.',
     );

@@ -9,7 +9,7 @@ import { truncateText } from '../parsing/cellText';
 import { type CsvRow, getCell } from '../parsing/csvRows';
 import { type DateOrder, parseDate } from '../parsing/dateColumn';
 import { createNumberParser, detectDecimalMark, type NumberParser } from '../parsing/numberColumn';
-import { COLUMN_LABELS } from '../spreadsheet/headerRules';
+import { COLUMN_LABELS } from '../spreadsheet/columnFields';
 
 /** What the phone contributes to reading a file. */
 export type ImportEnvironment = { today: LocalDate; groupingSeparator: string };
@@ -46,17 +46,17 @@ function createNumberParsers(
   };
 }
 
-function findNumberProblem(value: number | null): string | null {
+function validateNumber(value: number | null): string | null {
   if (value === null) return null;
   if (Number.isNaN(value)) return 'is not a number';
   if (value < 0) return 'is negative';
   return value > LIMITS.money ? 'is too large' : null;
 }
 
-function createFailure(field: keyof RowValues, text: string, problem: string): RowFailure {
+function createFailure(field: keyof RowValues, text: string, errorText: string): RowFailure {
   const label = COLUMN_LABELS[field].toLowerCase();
   if (text === '') return { reason: `The ${label} is missing.` };
-  return { reason: `The ${label} “${truncateText(text, MAX_QUOTED_LENGTH)}” ${problem}.` };
+  return { reason: `The ${label} “${truncateText(text, MAX_QUOTED_LENGTH)}” ${errorText}.` };
 }
 
 /** Decides each column's decimal mark once, and returns a reader of one row's date and numbers. */
@@ -65,7 +65,7 @@ export function createValueReader(
   dateOrder: DateOrder,
   environment: ImportEnvironment,
 ): ValueReader {
-  const { table, columns, isPriceInHundredths } = description;
+  const { table, columns, fieldsInHundredths } = description;
   const parsers = createNumberParsers(description, environment.groupingSeparator);
 
   return (row, kind) => {
@@ -86,11 +86,11 @@ export function createValueReader(
     };
     for (const field of FIELDS_BY_KIND[kind]) {
       const text = getCell(row, columns[field]);
-      const value = parsers[field](text, field === 'pricePerUnit' && isPriceInHundredths);
-      const problem = findNumberProblem(value);
+      const value = parsers[field](text, fieldsInHundredths?.includes(field));
+      const errorText = validateNumber(value);
       const isDerivable = field === 'pricePerUnit' && values.volume && values.totalCost;
-      if (problem && !isDerivable) return createFailure(field, text, problem);
-      values[field] = problem ? null : value;
+      if (errorText && !isDerivable) return createFailure(field, text, errorText);
+      values[field] = errorText ? null : value;
     }
     return values;
   };

@@ -44,7 +44,7 @@ export function findMatchingVehicle(
   );
 }
 
-function fitOptionalText(text: string | null | undefined, maxLength: number): string | null {
+function truncateOptionalText(text: string | null | undefined, maxLength: number): string | null {
   return text ? truncateText(text, maxLength) : null;
 }
 
@@ -64,11 +64,11 @@ export function buildNewVehicle(
     name: details.name?.trim()
       ? truncateText(details.name, LIMITS.nameLength)
       : DEFAULT_VEHICLE_NAME,
-    make: fitOptionalText(details.make, LIMITS.nameLength),
-    model: fitOptionalText(details.model, LIMITS.nameLength),
+    make: truncateOptionalText(details.make, LIMITS.nameLength),
+    model: truncateOptionalText(details.model, LIMITS.nameLength),
     year: year.catch(null).parse(details.year),
-    plate: fitOptionalText(details.plate, LIMITS.plateLength),
-    vin: fitOptionalText(details.vin, LIMITS.vinLength),
+    plate: truncateOptionalText(details.plate, LIMITS.plateLength),
+    vin: truncateOptionalText(details.vin, LIMITS.vinLength),
     distanceUnit: units.distanceUnit,
     fuelUnit: units.fuelUnit,
     startOdometer: startOdometer.catch(0).parse(details.startOdometer ?? lowestOdometer),

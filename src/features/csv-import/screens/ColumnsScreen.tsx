@@ -9,9 +9,9 @@ import { SectionHeading } from '@/src/components/common/SectionHeading';
 import { useDialogs } from '@/src/hooks/useDialogs';
 
 import { truncateText } from '../parsing/cellText';
+import { COLUMN_FIELDS, COLUMN_LABELS, type ColumnField } from '../spreadsheet/columnFields';
 import type { ColumnMatching } from '../spreadsheet/columnMatching';
 import type { ColumnProfile } from '../spreadsheet/columnProfiles';
-import { COLUMN_FIELDS, COLUMN_LABELS, type ColumnField } from '../spreadsheet/headerRules';
 
 type Props = {
   matching: ColumnMatching;

@@ -7,6 +7,7 @@ import { EmptyState } from '@/src/components/common/EmptyState';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
 import { type Step, StepList } from '@/src/components/common/StepList';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
+import { yieldToEventLoop } from '@/src/lib/progress';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 import { useAdapters, useRepository } from '@/src/providers/ServicesProvider';
 
@@ -43,6 +44,7 @@ export function FilePickerScreen({ onPicked }: Props): ReactElement {
   const { documentPicker, fileStore } = useAdapters();
   const repository = useRepository();
   const { isRunning, runAction } = useExclusiveAction();
+  const [isReading, setIsReading] = useState(false);
   const [rejectionMessage, setRejectionMessage] = useState<string | null>(null);
 
   function showRejection(error: unknown): null {
@@ -52,16 +54,24 @@ export function FilePickerScreen({ onPicked }: Props): ReactElement {
     return null;
   }
 
-  async function pickFile(): Promise<void> {
-    const pickedDocument = await documentPicker.pickDocument();
-    if (!pickedDocument) return;
-    const document = await readPickedFile(fileStore, pickedDocument.uri).catch(showRejection);
+  async function readFile(uri: string): Promise<void> {
+    // Parsing blocks the JavaScript thread, so the busy label must render first.
+    await yieldToEventLoop();
+    const document = await readPickedFile(fileStore, uri).catch(showRejection);
     if (document) onPicked({ document, garage: await repository.getGarageRecords() });
   }
 
+  async function pickFile(): Promise<void> {
+    const pickedDocument = await documentPicker.pickDocument();
+    if (!pickedDocument) return;
+    setIsReading(true);
+    await readFile(pickedDocument.uri).finally(() => setIsReading(false));
+  }
+
+  const idleLabel = rejectionMessage === null ? 'Choose a file' : 'Choose another file';
   const footer = (
     <Button
-      label={rejectionMessage === null ? 'Choose a file' : 'Choose another file'}
+      label={isReading ? 'Reading your file…' : idleLabel}
       isBusy={isRunning}
       onPress={() => runAction(pickFile, 'Could not open the file, try again')}
       className="flex-1"

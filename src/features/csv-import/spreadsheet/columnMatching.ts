@@ -1,21 +1,19 @@
-import type { ColumnProfile } from './columnProfiles';
 import {
   COLUMN_FIELDS,
-  COLUMN_LABELS,
+  type ColumnAnswers,
   type ColumnField,
   type ColumnIndexes,
-  HEADER_RULES,
-  normalizeHeader,
-} from './headerRules';
-
-/** The owner's choices: a column index, or null for "not in this file". */
-export type ColumnAnswers = Partial<Record<ColumnField, number | null>>;
+} from './columnFields';
+import { type ColumnProfile, getUnusedProfiles, isTrueForHalf } from './columnProfiles';
+import { type ColumnQuestions, findColumnQuestions } from './columnQuestions';
+import { HEADER_RULES, normalizeHeader } from './headerRules';
+import { findPriceCorrections } from './priceColumns';
+import { isServiceText } from '../formats/serviceDetails';
 
 export type ColumnMatching = {
   profiles: ColumnProfile[];
   columns: ColumnIndexes;
-  /** The fields that the owner must choose a column for, each with its question. */
-  questions: Partial<Record<ColumnField, string>>;
+  questions: ColumnQuestions;
 };
 
 const NUMBER_FIELDS: readonly ColumnField[] = [
@@ -26,14 +24,6 @@ const NUMBER_FIELDS: readonly ColumnField[] = [
   'serviceCost',
 ];
 
-function getUnusedProfiles(
-  profiles: readonly ColumnProfile[],
-  matches: ColumnAnswers,
-): ColumnProfile[] {
-  const usedIndexes = Object.values(matches);
-  return profiles.filter(({ index }) => !usedIndexes.includes(index));
-}
-
 /** Returns the best of `candidates`, or undefined when number columns tie. */
 function selectCandidate(
   field: ColumnField,
@@ -41,17 +31,19 @@ function selectCandidate(
 ): ColumnProfile | undefined {
   // Beside "Cost", a "Total cost" that only rises is a running total.
   const perRowCandidates = candidates.filter(
-    ({ isMonotonic }) => field === 'odometer' || !isMonotonic,
+    ({ contents }) => field === 'odometer' || !contents.monotonic,
   );
-  const remaining = perRowCandidates.length > 0 ? perRowCandidates : candidates;
-  const bestRule = HEADER_RULES.find((rule) => remaining.some((profile) => profile.rule === rule));
-  const finalists = remaining.filter(({ rule }) => rule === bestRule);
+  const eligibleCandidates = perRowCandidates.length > 0 ? perRowCandidates : candidates;
+  const bestRule = HEADER_RULES.find((rule) =>
+    eligibleCandidates.some((profile) => profile.rule === rule),
+  );
+  const topCandidates = eligibleCandidates.filter(({ rule }) => rule === bestRule);
   // "Gallons" wins over "Gallons left".
-  const plainest = finalists.filter(({ header }) =>
-    finalists.every((other) => normalizeHeader(other.header).includes(normalizeHeader(header))),
+  const shortestCandidates = topCandidates.filter(({ header }) =>
+    topCandidates.every((other) => normalizeHeader(other.header).includes(normalizeHeader(header))),
   );
-  if (plainest.length === 1) return plainest[0];
-  return NUMBER_FIELDS.includes(field) ? undefined : finalists[0];
+  if (shortestCandidates.length === 1) return shortestCandidates[0];
+  return NUMBER_FIELDS.includes(field) ? undefined : topCandidates[0];
 }
 
 function matchHeaders(profiles: readonly ColumnProfile[], answers: ColumnAnswers): ColumnAnswers {
@@ -86,49 +78,28 @@ function matchHeaders(profiles: readonly ColumnProfile[], answers: ColumnAnswers
   return matches;
 }
 
-function findQuestions(
-  profiles: readonly ColumnProfile[],
-  matches: ColumnAnswers,
-): ColumnMatching['questions'] {
-  const questions: ColumnMatching['questions'] = {};
-  function addQuestion(field: ColumnField): void {
-    if (matches[field] !== undefined) return;
-    questions[field] = `Which column holds the ${COLUMN_LABELS[field].toLowerCase()}?`;
-  }
+function isServiceLog(profiles: readonly ColumnProfile[], matches: ColumnAnswers): boolean {
+  if (typeof (matches.volume ?? matches.pricePerUnit) === 'number') return false;
+  return profiles
+    .filter(({ index }) => [matches.title, matches.category, matches.note].includes(index))
+    .some(({ cells }) => isTrueForHalf(cells, isServiceText));
+}
 
-  const unusedNumberProfiles = getUnusedProfiles(profiles, matches).filter(
-    ({ contents, rule }) =>
-      contents.number && (!rule || (rule.content === 'number' && rule.fields.length > 0)),
-  );
-  addQuestion('date');
-  // Without a volume, costs would become services although no column names one.
-  const hasUnexplainedCosts =
-    typeof matches.totalCost === 'number' &&
-    typeof (matches.title ?? matches.category ?? matches.pricePerUnit) !== 'number';
-  if (unusedNumberProfiles.length > 0 || hasUnexplainedCosts) addQuestion('volume');
-  const mayHaveFuel =
-    questions.volume !== undefined || typeof (matches.volume ?? matches.pricePerUnit) === 'number';
-  if (mayHaveFuel) addQuestion('odometer');
-
-  const hasCost = matches.totalCost !== undefined || typeof matches.pricePerUnit === 'number';
-  const hasTiedTotals = unusedNumberProfiles.some(({ rule }) => rule?.fields[0] === 'totalCost');
-  if (hasTiedTotals || (!hasCost && unusedNumberProfiles.length > 0)) addQuestion('totalCost');
-  const priceProfile = unusedNumberProfiles.find(
-    ({ rule }) => rule?.fields.includes('pricePerUnit') && rule.fields.includes('totalCost'),
-  );
-  if (!hasCost && priceProfile) {
-    questions.totalCost = `Is “${priceProfile.header}” the total cost or the unit price?`;
-    questions.pricePerUnit = questions.totalCost;
+function matchFields(profiles: readonly ColumnProfile[], answers: ColumnAnswers): ColumnAnswers {
+  const matches = matchHeaders(profiles, answers);
+  if (isServiceLog(profiles, matches)) {
+    return matchHeaders(profiles, { volume: null, pricePerUnit: null, ...answers });
   }
-  return questions;
+  const isPriceAnswered = answers.totalCost !== undefined || answers.pricePerUnit !== undefined;
+  return isPriceAnswered ? matches : { ...matches, ...findPriceCorrections(profiles, matches) };
 }
 
 /** Matches columns to fields by header and content. `answers` take precedence. */
 export function matchColumns(profiles: ColumnProfile[], answers: ColumnAnswers): ColumnMatching {
-  const matches = matchHeaders(profiles, answers);
+  const matches = matchFields(profiles, answers);
   const columns: ColumnIndexes = {};
   for (const field of COLUMN_FIELDS) columns[field] = matches[field] ?? undefined;
-  return { profiles, columns, questions: findQuestions(profiles, matches) };
+  return { profiles, columns, questions: findColumnQuestions(profiles, matches) };
 }
 
 /** Records one choice. A field that the owner gave the same column earlier is matched anew. */

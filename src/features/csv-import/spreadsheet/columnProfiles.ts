@@ -1,5 +1,14 @@
-import { type ColumnContent, HEADER_RULES, type HeaderRule, normalizeHeader } from './headerRules';
-import { getCell } from '../parsing/csvRows';
+import type { NumberKind } from '@/src/domain/numberParsing';
+
+import type { ColumnAnswers } from './columnFields';
+import {
+  type ColumnContent,
+  CURRENCY_SIGN_PATTERN,
+  HEADER_RULES,
+  type HeaderRule,
+  normalizeHeader,
+} from './headerRules';
+import { type CsvRow, getCell } from '../parsing/csvRows';
 import type { CsvTable } from '../parsing/CsvTable';
 import { isSerialDate, isWrittenDate } from '../parsing/dateColumn';
 import { parseFullTankFlag } from '../parsing/flags';
@@ -11,21 +20,29 @@ export type ColumnProfile = {
   header: string;
   /** The first non-empty cells. */
   values: string[];
+  /** The cells of the first rows, empty ones included, so that columns can be compared. */
+  cells: string[];
+  /** `cells` as numbers, or NaN. */
+  numbers: number[];
   contents: Record<ColumnContent, boolean>;
-  /** True when the numbers only rise or only fall, as in an odometer or a running total. */
-  isMonotonic: boolean;
   rule: HeaderRule | undefined;
 };
 
+type Trend = 'monotonic' | 'fluctuating' | null;
+
 const MAX_SAMPLE_COUNT = 100;
 /** Fewer values can be in order by chance. */
-const MIN_MONOTONIC_COUNT = 5;
+const MIN_TREND_COUNT = 5;
+/** The share of steps that must go in each direction. Typos in an odometer stay below it. */
+const MIN_FLUCTUATION_RATIO = 0.3;
 /** No vehicle covers this distance on one tank. */
 const MAX_TRIP_DISTANCE = 2_000;
+/** Such as 95, E10 or Super 98. */
+const FUEL_GRADE_PATTERN = /^(8[5-9]|9\d|100)$|^[a-z]/i;
 
-function sampleValues(table: CsvTable, columnIndex: number): string[] {
+function sampleValues(rows: readonly CsvRow[], columnIndex: number): string[] {
   const values: string[] = [];
-  for (const row of table.rows) {
+  for (const row of rows) {
     const value = getCell(row, columnIndex);
     if (!isPlaceholder(value)) values.push(value);
     if (values.length === MAX_SAMPLE_COUNT) break;
@@ -33,49 +50,84 @@ function sampleValues(table: CsvTable, columnIndex: number): string[] {
   return values;
 }
 
-function isTrueForHalf<Value>(
+export function isTrueForHalf<Value>(
   values: readonly Value[],
   predicate: (value: Value) => boolean,
 ): boolean {
   return values.length > 0 && values.filter(predicate).length * 2 >= values.length;
 }
 
-function isMonotonicSequence(numbers: readonly number[]): boolean {
-  const directions = numbers
-    .slice(1)
-    .map((value, index) => Math.sign(value - (numbers[index] ?? 0)));
-  return (
-    numbers.length >= MIN_MONOTONIC_COUNT && directions.includes(1) !== directions.includes(-1)
-  );
+function parseNumbers(values: readonly string[], kind: NumberKind): number[] {
+  const parseCell = createNumberParser(detectDecimalMark(values), kind, ',');
+  return values.map((value) => parseCell(value) ?? NaN);
 }
 
-function profileColumn(table: CsvTable, index: number): ColumnProfile {
-  const values = sampleValues(table, index);
-  const parseCell = createNumberParser(detectDecimalMark(values), 'distance', ',');
-  const numbers = values.map((value) => parseCell(value) ?? NaN);
-  const isMonotonic = isMonotonicSequence(numbers.filter(Number.isFinite));
+function detectTrend(numbers: readonly number[]): Trend {
+  if (numbers.length < MIN_TREND_COUNT) return null;
+  const steps = numbers.slice(1).map((value, index) => value - (numbers[index] ?? 0));
+  const riseCount = steps.filter((step) => step > 0).length;
+  const fallCount = steps.filter((step) => step < 0).length;
+  if ((riseCount === 0) !== (fallCount === 0)) return 'monotonic';
+  return Math.min(riseCount, fallCount) >= steps.length * MIN_FLUCTUATION_RATIO
+    ? 'fluctuating'
+    : null;
+}
+
+function detectContents(values: readonly string[]): ColumnProfile['contents'] {
+  const numbers = parseNumbers(values, 'distance');
+  const trend = detectTrend(numbers.filter(Number.isFinite));
   const isDate = isTrueForHalf(values, isWrittenDate);
   const isNumber = !isDate && isTrueForHalf(numbers, Number.isFinite);
-  const contents = {
+  const isMonotonic = isNumber && trend === 'monotonic';
+  const isLarge = isNumber && isTrueForHalf(numbers, (value) => value > MAX_TRIP_DISTANCE);
+  return {
     date: isDate,
     serialDate: isTrueForHalf(values, isSerialDate),
     number: isNumber,
-    reading:
-      isNumber && (isMonotonic || isTrueForHalf(numbers, (value) => value > MAX_TRIP_DISTANCE)),
+    monotonic: isMonotonic,
+    reading: isMonotonic || isLarge,
+    trip: isNumber && !isLarge && trend === 'fluctuating',
+    rowNumber: isMonotonic && Math.max(...numbers) - Math.min(...numbers) === numbers.length - 1,
+    itemCount: isTrueForHalf(numbers, (value) => value === 1),
+    fuelGrade: isNumber && values.every((value) => FUEL_GRADE_PATTERN.test(value)),
+    money: isNumber && isTrueForHalf(values, (value) => CURRENCY_SIGN_PATTERN.test(value)),
     flag: isTrueForHalf(values, (value) => parseFullTankFlag(value) !== null),
+    name: !isDate && isTrueForHalf(values, (value) => /[a-z]/i.test(value)),
     text: !isDate && values.length > 0,
   };
-  const header = table.getHeader(index);
+}
+
+function profileColumn(rows: readonly CsvRow[], header: string, index: number): ColumnProfile {
+  const values = sampleValues(rows, index);
+  const contents = detectContents(values);
   const words = normalizeHeader(header);
-  const rule = HEADER_RULES.find(
-    ({ content, pattern }) => contents[content] && pattern.test(words),
-  );
-  return { index, header: header || `Column ${index + 1}`, values, contents, isMonotonic, rule };
+  const cells = rows.slice(0, MAX_SAMPLE_COUNT).map((row) => getCell(row, index));
+  return {
+    index,
+    header: header || `Column ${index + 1}`,
+    values,
+    cells,
+    numbers: parseNumbers(cells, 'quantity'),
+    contents,
+    rule: HEADER_RULES.find(({ content, pattern }) => contents[content] && pattern.test(words)),
+  };
 }
 
 /** Leaves out the columns that have neither a header nor a value. */
 export function profileColumns(table: CsvTable): ColumnProfile[] {
+  // Rows without a date hold totals, or formulas that await their input.
+  const rows = table.rows.filter(({ cells }) =>
+    cells.some((cell) => isSerialDate(cell.trim()) || isWrittenDate(cell.trim())),
+  );
   return table.headers
-    .map((_, index) => profileColumn(table, index))
+    .map((header, index) => profileColumn(rows, header.trim(), index))
     .filter(({ index, values }) => values.length > 0 || table.getHeader(index) !== '');
+}
+
+export function getUnusedProfiles(
+  profiles: readonly ColumnProfile[],
+  matches: ColumnAnswers,
+): ColumnProfile[] {
+  const usedIndexes = Object.values(matches);
+  return profiles.filter(({ index }) => !usedIndexes.includes(index));
 }

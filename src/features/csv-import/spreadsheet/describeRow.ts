@@ -1,6 +1,6 @@
-import type { ColumnField, ColumnIndexes } from './headerRules';
+import type { ColumnField, ColumnIndexes } from './columnFields';
 import { describeSkippedRow, type RowDetails, SKIP_REASONS } from '../formats/ImportFormat';
-import { describeService, detectServiceTypes } from '../formats/serviceDetails';
+import { describeService, isServiceText } from '../formats/serviceDetails';
 import { joinTexts, normalizeWords } from '../parsing/cellText';
 import { type CsvRow, getCell } from '../parsing/csvRows';
 import { isFullTank, isMarked } from '../parsing/flags';
@@ -36,7 +36,7 @@ export function describeServiceRow(getText: TextGetter): RowDetails {
 function describeUnlabeledRow(getText: TextGetter, columns: ColumnIndexes): RowDetails {
   // The pipeline reports what such a fill-up lacks, and keeps it out of the economy.
   if (!/^[-0.,]*$/.test(getText('volume'))) return describeFuelRow(getText);
-  if (detectServiceTypes(getText('note')).length > 0) {
+  if (isServiceText(getText('note'))) {
     return describeService({ title: getText('note'), shop: getText('shop') });
   }
   if ((columns.volume ?? columns.pricePerUnit) === undefined) {
@@ -47,9 +47,19 @@ function describeUnlabeledRow(getText: TextGetter, columns: ColumnIndexes): RowD
     : describeSkippedRow('The row has no volume or cost.');
 }
 
+/** The amount can also be a quantity of oil or tires, which the category shows. */
+function describeRowWithAmount(getText: TextGetter): RowDetails {
+  const category = normalizeWords(getText('category'));
+  if (/^ad ?blue$/.test(category)) return describeSkippedRow(SKIP_REASONS.secondTank);
+  const isService = category !== '' && isServiceText(category);
+  return isService ? describeServiceRow(getText) : describeFuelRow(getText);
+}
+
 export function describeRow(row: CsvRow, columns: ColumnIndexes): RowDetails {
   const getText: TextGetter = (field) => getCell(row, columns[field]);
-  if (hasNonZeroDigit(getText('volume') + getText('pricePerUnit'))) return describeFuelRow(getText);
+  if (hasNonZeroDigit(getText('volume') + getText('pricePerUnit'))) {
+    return describeRowWithAmount(getText);
+  }
 
   const label = normalizeWords(getText('category') || getText('title'));
   if (label === '') return describeUnlabeledRow(getText, columns);

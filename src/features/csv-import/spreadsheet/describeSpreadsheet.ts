@@ -1,26 +1,39 @@
+import type { DistanceUnit } from '@/src/domain/units';
+
+import type { ColumnIndexes } from './columnFields';
+import type { ColumnMatching } from './columnMatching';
+import { isTrueForHalf } from './columnProfiles';
 import { describeRow, describeServiceRow } from './describeRow';
-import type { ColumnIndexes } from './headerRules';
-import type { SourceUnits, TableDescription } from '../formats/ImportFormat';
-import { normalizeWords } from '../parsing/cellText';
+import { normalizeHeader } from './headerRules';
+import type {
+  FileDescription,
+  NumberField,
+  SourceUnits,
+  TableDescription,
+} from '../formats/ImportFormat';
 import { type CsvRow, getCell } from '../parsing/csvRows';
 import { CsvTable } from '../parsing/CsvTable';
 import { hasNonZeroDigit } from '../parsing/numberColumn';
 import { detectDistanceUnit, detectFuelUnit } from '../parsing/unitNames';
 
 const HUNDREDTHS_HEADER_PATTERN = /pence|\bcents?\b|¢|\b[pc]pl\b|\b(p|c|ct) ?(\/|per)|\bp$/;
+/** Where distances are in miles, no fuel costs this many pounds or dollars per unit. */
+const MIN_PRICE_IN_HUNDREDTHS = 50;
 
-/** Returns the units that the headers name. The owner can change them. */
-export function detectHeaderUnits(table: CsvTable, columns: ColumnIndexes): SourceUnits {
+function detectHeaderUnits(table: CsvTable, columns: ColumnIndexes): SourceUnits {
+  function getWords(columnIndex: number | undefined): string {
+    return normalizeHeader(table.getHeader(columnIndex));
+  }
+
   // A trip or economy header names the odometer's unit too, unless the headers disagree.
   const [otherUnit = null, conflictingUnit] = new Set(
     table.headers.map(detectDistanceUnit).filter(Boolean),
   );
   return {
     distanceUnit:
-      detectDistanceUnit(table.getHeader(columns.odometer)) ?? (conflictingUnit ? null : otherUnit),
+      detectDistanceUnit(getWords(columns.odometer)) ?? (conflictingUnit ? null : otherUnit),
     fuelUnit:
-      detectFuelUnit(table.getHeader(columns.volume)) ??
-      detectFuelUnit(table.getHeader(columns.pricePerUnit)),
+      detectFuelUnit(getWords(columns.volume)) ?? detectFuelUnit(getWords(columns.pricePerUnit)),
   };
 }
 
@@ -29,20 +42,11 @@ function hasAmount(row: CsvRow, columnIndex: number | undefined): boolean {
 }
 
 /** With a column of service costs, one row can hold both a fill-up and a service. */
-export function describeSpreadsheet(table: CsvTable, columns: ColumnIndexes): TableDescription[] {
-  const description: TableDescription = {
-    table,
-    columns,
-    isPriceInHundredths: HUNDREDTHS_HEADER_PATTERN.test(
-      normalizeWords(table.getHeader(columns.pricePerUnit)),
-    ),
-    getVehicle: (row) => ({
-      name: getCell(row, columns.vehicleName),
-      distanceUnit: detectDistanceUnit(getCell(row, columns.distanceUnit ?? columns.odometer)),
-      fuelUnit: detectFuelUnit(getCell(row, columns.fuelUnit ?? columns.volume)),
-    }),
-    describeRow: (row) => describeRow(row, columns),
-  };
+function splitServiceCosts(
+  description: TableDescription,
+  columns: ColumnIndexes,
+): TableDescription[] {
+  const { table } = description;
   if (columns.serviceCost === undefined) return [description];
 
   const serviceRows = table.rows.filter((row) => hasAmount(row, columns.serviceCost));
@@ -60,4 +64,42 @@ export function describeSpreadsheet(table: CsvTable, columns: ColumnIndexes): Ta
       describeRow: (row) => describeServiceRow((field) => getCell(row, columns[field])),
     },
   ];
+}
+
+function findFieldsInHundredths(
+  { profiles, columns }: ColumnMatching,
+  distanceUnit: DistanceUnit | null,
+): NumberField[] {
+  return (['pricePerUnit', 'totalCost'] as const).filter((field) => {
+    const profile = profiles.find(({ index }) => index === columns[field]);
+    if (!profile) return false;
+    if (HUNDREDTHS_HEADER_PATTERN.test(normalizeHeader(profile.header))) return true;
+    return (
+      field === 'pricePerUnit' &&
+      distanceUnit === 'mi' &&
+      isTrueForHalf(profile.numbers.filter(Boolean), (price) => price >= MIN_PRICE_IN_HUNDREDTHS)
+    );
+  });
+}
+
+/** `distanceUnit` is the owner's answer, if there is one. */
+export function describeSpreadsheet(
+  table: CsvTable,
+  matching: ColumnMatching,
+  distanceUnit?: DistanceUnit,
+): FileDescription {
+  const { columns } = matching;
+  const headerUnits = detectHeaderUnits(table, columns);
+  const description: TableDescription = {
+    table,
+    columns,
+    fieldsInHundredths: findFieldsInHundredths(matching, distanceUnit ?? headerUnits.distanceUnit),
+    getVehicle: (row) => ({
+      name: getCell(row, columns.vehicleName),
+      distanceUnit: detectDistanceUnit(getCell(row, columns.distanceUnit ?? columns.odometer)),
+      fuelUnit: detectFuelUnit(getCell(row, columns.fuelUnit ?? columns.volume)),
+    }),
+    describeRow: (row) => describeRow(row, columns),
+  };
+  return { tables: splitServiceCosts(description, columns), headerUnits };
 }

@@ -1,32 +1,22 @@
+import type { ColumnField } from './columnFields';
 import { normalizeWords } from '../parsing/cellText';
 import type { CsvTable } from '../parsing/CsvTable';
 
-/** What a spreadsheet column can be matched to, as the screen names it. */
-export const COLUMN_LABELS = {
-  date: 'Date',
-  odometer: 'Odometer',
-  volume: 'Volume',
-  totalCost: 'Total cost',
-  pricePerUnit: 'Unit price',
-  fullTank: 'Full tank',
-  partialTank: 'Partial tank',
-  missedPrevious: 'Missed fill-up',
-  title: 'Service',
-  serviceCost: 'Service cost',
-  category: 'Category',
-  shop: 'Station or shop',
-  note: 'Notes',
-  vehicleName: 'Vehicle',
-  distanceUnit: 'Distance unit',
-  fuelUnit: 'Fuel unit',
-};
-
-export type ColumnField = keyof typeof COLUMN_LABELS;
-export const COLUMN_FIELDS = Object.keys(COLUMN_LABELS) as ColumnField[];
-export type ColumnIndexes = Partial<Record<ColumnField, number>>;
-
-/** `reading` is a number column whose values look like an odometer's and not like trips. */
-export type ColumnContent = 'date' | 'serialDate' | 'number' | 'reading' | 'flag' | 'text';
+/** What a column's values look like. `reading` stands for an odometer's. */
+export type ColumnContent =
+  | 'date'
+  | 'serialDate'
+  | 'number'
+  | 'monotonic'
+  | 'reading'
+  | 'trip'
+  | 'rowNumber'
+  | 'itemCount'
+  | 'fuelGrade'
+  | 'money'
+  | 'flag'
+  | 'name'
+  | 'text';
 
 export type HeaderRule = {
   /** Several fields mean that the header is ambiguous, and none that the column is not imported. */
@@ -43,16 +33,22 @@ function createRule(
   return { fields, content, pattern: new RegExp(patterns.join('|')) };
 }
 
+export const CURRENCY_SIGN_PATTERN = /[$€£₹¥]/;
+
 const DATE =
   'date|datum|\\bdat[ao]\\b|fecha|tarih|tanggal|paiva|pvm|^(day|dia|tag)$|дата|日付|日期|날짜';
+const ODOMETER =
+  '\\bh?odo|odomet|tacho|(km|meter|teller|zahler) ?stand|compteur|licznik|przebieg|matarstall|mittari|одометр';
+const FUEL = 'fuel|\\bgas\\b|petrol|diesel|gasolin|benzin|sprit|\\bfill';
 const FUEL_UNIT =
-  '\\b(gal(lon|on)?e?s?|lit(er|re|ro)s?|litr[aiuy]?|litrow|ltr?s?|l|kwh)\\b|gallons|lit(er|re)s|л[иі]тр|(^| )л$';
+  '\\b(gal(lon|on)?e?s?|lit(er|re|ro)s?|litr([aiuy]|at|ow)?|ltr?s?|l|kwh)\\b|gallons|lit(er|re)s|л[иі]тр|(^| )л$';
+const QUANTITY = 'quanti|\\bqty|\\bqtd|menge|cantidad|ilosc|mnozstvi|количество';
 const PRICE =
   'price|preis|prix|precio|preco|prezzo|prijs|\\bpris|\\bpret\\b|cena|hinta|fiyat|harga|ц[еі]на';
 const COST =
-  'cost|kost|custo|\\bcout|koszt|spen[dt]|paid|betrag|bedrag|import[eo]|montant|valor|spesa|kwota|belopp|castka|tutar|стоимость|сумма|金額|金额|금액';
-const CURRENCY =
-  '[$€£₹¥]|\\b(eur|euros?|usd|dollars?|gbp|pounds|chf|cad|aud|inr|rs|pln|czk|kc|kr|sek|nok|dkk)\\b|руб';
+  'cost|kost|custo|\\bcout|koszt|spen[dt]|paid|betrag|bedrag|import[eo]|montant|valor|spesa|kwota|belo[bp]|wartosc|osszeg|castka|tutar|стоимость|сумма|金額|金额|금액';
+const CURRENCY = `${CURRENCY_SIGN_PATTERN.source}|\\b(eur|euros?|usd|dollars?|gbp|pounds|chf|cad|aud|inr|rs|pln|czk|kc|kr|sek|nok|dkk)\\b|руб`;
+const AMOUNT = 'amount|\\bamt';
 const TOTAL = 'total|totaal|gesamt|summe|\\bsum(ma)?\\b|celkem|razem|итого';
 
 /** A column takes the first rule that fits its header and values. Earlier rules outrank later. */
@@ -65,15 +61,22 @@ export const HEADER_RULES: HeaderRule[] = [
     'flag',
     'full|fill|^tank$|tankart|\\bvol(l|ge|$)|plein|pieno|lleno|cheio|complet|peln|\\bpln|полн|満タン',
   ),
+  createRule(
+    ['vehicleName'],
+    'text',
+    '^(vehicle|car|truck|van|(motor)?bike|motorcycle|auto|fahrzeug|vehicul[oe]|veic[uo]lo|voiture|voertuig|coche|carro|pojazd|автомобиль)( ?(name|id|no|number|model|reg\\w*))?$',
+  ),
+  createRule(['vehicleName'], 'text', '^(licen[cs]e )?plate$|^(placa|kennzeichen|kenteken|targa)$'),
+  createRule(['vehicleName'], 'name', '^(model|reg|rego|registration)( (no|number))?$'),
   // Derived figures and other numbers that are not imported.
   createRule(
     [],
     'number',
     'mpg|kmpl|100 ?(km|км)|(km|mi|miles?) ?(/|per|por) ?(l|g|kwh)|(/|per|pro|por|par) ?(km|mi|day)',
     'econom|efficien|verbrauch|verbruik|consum(o|ption)|consommation|spalanie|spotreba|расход',
-    'average|\\bavg|\\bmedia|cumul|running|to date|since|\\bprev|\\blast|start|initial|\\bnext|\\bdue\\b|diff|delta',
+    'average|\\bavg|\\bmedia|cumul|running|to date|since|\\bprev|\\blast|start|begin|initial|\\bnext|\\bdue\\b|diff|delta',
     'trip|\\bdays?\\b|year|month|week|time|octane|\\btemp|speed|percent|%|latitude|longitude|discount|saving',
-    '\\bid$|^(#|no|nr|n|index)$|number|invoice|\\bzip',
+    '\\bid$|#$|^(no|nr|n|index)$|number|invoice|\\bzip',
   ),
   createRule(['date'], 'serialDate', DATE),
   createRule(
@@ -83,11 +86,8 @@ export const HEADER_RULES: HeaderRule[] = [
     '(/|per) ?(l\\b|lt|lit|g\\b|gal|kwh|unit|л)|unit ?(price|cost)|unitari|unitaire|einzelpreis',
     '\\b[pc]p[lg]\\b|\\brate$|単価|单价|단가',
   ),
-  createRule(
-    ['odometer'],
-    'number',
-    '\\bh?odo|odomet|tacho|(km|meter|teller|zahler) ?stand|compteur|licznik|przebieg|matarstall|одометр',
-  ),
+  createRule([], 'trip', ODOMETER),
+  createRule(['odometer'], 'number', ODOMETER),
   createRule(
     ['odometer'],
     'reading',
@@ -97,10 +97,12 @@ export const HEADER_RULES: HeaderRule[] = [
   createRule([], 'number', 'mile?age|miles|kms?\\b|(k|qu|ch)ilomet|distan|driven|strecke|afstand'),
   createRule(['serviceCost'], 'number', 'servic|maintenance|repair|wartung|reparatur'),
   createRule(['volume'], 'number', FUEL_UNIT),
+  createRule([], 'itemCount', QUANTITY),
   createRule(
     ['volume'],
     'number',
-    'volum|\\bvol\\b|quanti|\\bqty|\\bqtd|menge|cantidad|ilosc|mnozstvi|objem|getankt|объем|количество|給油量|加油量|주유량',
+    QUANTITY,
+    'volum|\\bvol\\b|objem|getankt|объем|給油量|加油量|주유량',
   ),
   createRule(
     ['totalCost'],
@@ -110,16 +112,14 @@ export const HEADER_RULES: HeaderRule[] = [
   createRule(['totalCost'], 'number', COST),
   createRule(['pricePerUnit', 'totalCost'], 'number', PRICE),
   createRule(['totalCost'], 'number', CURRENCY),
-  createRule(['volume'], 'number', 'fuel|\\bgas\\b|petrol|diesel|gasolin|benzin|sprit|\\bfill'),
-  createRule(['volume', 'totalCost'], 'number', 'amount|\\bamt'),
+  createRule(['totalCost'], 'money', AMOUNT),
+  createRule(['pricePerUnit', 'totalCost'], 'money', FUEL),
+  createRule([], 'fuelGrade', FUEL),
+  createRule([], 'rowNumber', FUEL),
+  createRule(['volume'], 'number', FUEL),
+  createRule(['volume', 'totalCost'], 'number', AMOUNT),
   createRule(['distanceUnit'], 'text', '(distance|odometer) ?units?$'),
   createRule(['fuelUnit'], 'text', '^(volume|fuel|fill|quantity)? ?units?$'),
-  createRule(
-    ['vehicleName'],
-    'text',
-    '^(vehicle|car|auto|fahrzeug|vehicul[oe]|veic[uo]lo|voiture|voertuig|coche|carro|pojazd|автомобиль)( ?(name|id))?$',
-  ),
-  createRule(['vehicleName'], 'text', '^(licen[cs]e )?plate$|^(placa|kennzeichen|kenteken|targa)$'),
   createRule(
     ['note'],
     'text',
@@ -149,7 +149,8 @@ const MAX_HEADER_LENGTH = 80;
 
 /** Returns the form of `header` that the rules' patterns match. */
 export function normalizeHeader(header: string): string {
-  return normalizeWords(header).slice(0, MAX_HEADER_LENGTH);
+  // Splits "tripKm" but not "kWh".
+  return normalizeWords(header.replace(/([a-z]{2})([A-Z])/g, '$1 $2')).slice(0, MAX_HEADER_LENGTH);
 }
 
 /** True when `header` names something that can be imported. */
