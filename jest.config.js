@@ -1,24 +1,44 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
-const [transformer, transformerOptions] = expoPreset.transform[SOURCE_PATTERN];
+const [transformer, babelOptions] = expoPreset.transform[SOURCE_PATTERN];
+const caller = { ...babelOptions.caller, engine: 'hermes' };
+
+/** Dependencies need neither NativeWind nor the worklets plugin, because Reanimated is mocked. */
+const DEPENDENCY_BABEL_OPTIONS = {
+  caller,
+  configFile: false,
+  presets: [['babel-preset-expo', { reanimated: false }]],
+};
+
+/** As in Metro, the React Compiler runs on the project's own code only. */
+const PROJECT_BABEL_OPTIONS = {
+  ...babelOptions,
+  caller: { ...caller, supportsReactCompiler: true },
+};
 
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test', '<rootDir>/src'],
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
+  // The first matching pattern applies.
   transform: {
     '\\.css$': '<rootDir>/test/support/cssTransformer.js',
-    [SOURCE_PATTERN]: [
-      transformer,
-      {
-        ...transformerOptions,
-        caller: { ...transformerOptions.caller, supportsReactCompiler: true },
-      },
-    ],
+    [`/node_modules/.+${SOURCE_PATTERN}`]: [transformer, DEPENDENCY_BABEL_OPTIONS],
+    [SOURCE_PATTERN]: [transformer, PROJECT_BABEL_OPTIONS],
   },
+  transformIgnorePatterns: [
+    ...expoPreset.transformIgnorePatterns,
+    // Large bundles that are already plain JavaScript.
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
+    '/node_modules/expo/virtual/streams\\.js$',
+  ],
   setupFiles: ['<rootDir>/test/support/mockNativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
+  // Each read of a global through Jest's sandbox is slow.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object'],
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

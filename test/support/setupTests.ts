@@ -10,6 +10,15 @@ configureGlobal({ seed: 20261024, numRuns: 50 });
 delete globalThis.CompressionStream;
 delete globalThis.DecompressionStream;
 
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
+// Jest's own equality visits a Buffer byte by byte.
+expect.addEqualityTesters([
+  (left, right) =>
+    Buffer.isBuffer(left) && Buffer.isBuffer(right) ? left.equals(right) : undefined,
+]);
+
 let unexpectedMessages = [];
 
 // Any warning fails the test, except the logged cause of a failure that the test injected.
