@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getSharedFile, openSettingsRow, suspendCalls } from '../support/backupActions';
+import { openSettingsRow } from '../support/appFlows';
+import { getSharedFile, suspendCalls } from '../support/backupActions';
 import { writePhotoFiles } from '../support/backupFiles';
 import { createFuelEntry, createGarageRecords, createPhoto } from '../support/factories';
 import { renderApp } from '../support/renderApp';
@@ -92,7 +93,12 @@ describe('the Garage prompt', () => {
     expect(screen.queryByText(PROMPT_PATTERN)).toBeNull();
   });
 
-  test('appears at 25 records and ends with a confirmed backup', async () => {
+  test('appears at 25 records', async () => {
+    await renderApp({ fuelEntries: createFuelEntries(25) });
+    expect(screen.getByText(PROMPT_PATTERN)).toBeOnTheScreen();
+  });
+
+  test('ends with a confirmed backup', async () => {
     await renderApp({ fuelEntries: createFuelEntries(25) });
 
     await pressButton('25 records are not backed up yet. Back up now');

@@ -1,16 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseBackupFile, openSettingsRow, suspendCalls } from '../support/backupActions';
+import { openSettingsRow } from '../support/appFlows';
+import { chooseBackupFile, suspendCalls } from '../support/backupActions';
 import {
   createBackupArchive,
   createBackupDocument,
   createInstallation,
-  DEFAULT_SETTINGS,
   encodeJson,
   exportArchive,
   readStoredData,
 } from '../support/backupFiles';
-import { createFuelEntry, createPhoto, createVehicle } from '../support/factories';
+import {
+  createFuelEntry,
+  createPhoto,
+  createVehicle,
+  DEFAULT_SETTINGS,
+} from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { advanceTime, pressButton } from '../support/userActions';
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getSharedFile, openSettingsRow } from '../support/backupActions';
+import { openSettingsRow } from '../support/appFlows';
+import { getSharedFile } from '../support/backupActions';
 import { createFuelEntry, createVehicle } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 import { pressButton, pressControl } from '../support/userActions';

@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderVehicleHome } from '../support/appFlows';
 import { createFuelEntry } from '../support/factories';
@@ -10,7 +9,7 @@ import {
   getFileContents,
   renderServiceForm,
 } from '../support/photoFlows';
-import { renderApp } from '../support/renderApp';
+import { renderApp, returnToForeground } from '../support/renderApp';
 import { advanceTime, fillFields, pressButton } from '../support/userActions';
 
 /** Ends the app while the camera is open, and relaunches it with the photo as a pending result. */
@@ -103,7 +102,6 @@ test('keeps no draft once the picker has returned', async () => {
 
 describe('after Open settings', () => {
   async function openSettingsFromForm() {
-    AppState.addEventListener.mockClear();
     const app = await renderServiceForm();
     await addPhotos(app.adapters);
     app.adapters.photoPicker.pickPhotos.mockResolvedValueOnce({ status: 'denied' });
@@ -122,9 +120,7 @@ describe('after Open settings', () => {
 
   test('clears the draft when the app returns to the foreground', async () => {
     const { repository } = await openSettingsFromForm();
-    await act(async () => {
-      for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
-    });
+    await returnToForeground();
     expect(await repository.getLocalState('formDraft')).toBeNull();
   });
 

@@ -147,7 +147,7 @@ describe('saving', () => {
   });
 });
 
-describe('a doubtful odometer', () => {
+describe('an implausible odometer', () => {
   async function saveOdometer(odometerText) {
     const app = await openFuelForm();
     await fillFields({ ...VALID_FIELDS, Odometer: odometerText });
@@ -240,13 +240,24 @@ describe('the missed fill-up hint', () => {
   });
 });
 
-test('says "Charge" and uses mi/kWh for an electric vehicle', async () => {
-  await renderApp({ vehicles: [createVehicle({ fuelUnit: 'kWh' })], fuelEntries: [OPENING_ENTRY] });
-  await pressButton('Charge for Blue hatch');
-  expect(screen.queryByText(/fill-up|tank|pump/i)).toBeNull();
-  await fillFields({ Odometer: '42200', Energy: '50', Price: '0.20' });
-  await pressButton('Save');
-  expect(getRecordRowLabels()).toContain(
-    'Charge · 50.0 kWh, Oct 24 · 42,200 mi, $10.00, 4.0 mi/kWh',
-  );
+describe('for an electric vehicle', () => {
+  beforeEach(async () => {
+    await renderApp({
+      vehicles: [createVehicle({ fuelUnit: 'kWh' })],
+      fuelEntries: [OPENING_ENTRY],
+    });
+    await pressButton('Charge for Blue hatch');
+  });
+
+  test('has no wording of liquid fuel', () => {
+    expect(screen.queryByText(/fill-up|tank|pump/i)).toBeNull();
+  });
+
+  test('saves a charge with its economy in mi/kWh', async () => {
+    await fillFields({ Odometer: '42200', Energy: '50', Price: '0.20' });
+    await pressButton('Save');
+    expect(getRecordRowLabels()).toContain(
+      'Charge · 50.0 kWh, Oct 24 · 42,200 mi, $10.00, 4.0 mi/kWh',
+    );
+  });
 });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { addFuelEntry, getRecordRowLabels, openTab, renderVehicleHome } from '../support/appFlows';
+import {
+  addFuelEntry,
+  getRecordRowLabels,
+  openSettingsRow,
+  openTab,
+  renderVehicleHome,
+} from '../support/appFlows';
 import {
   createFuelEntry,
   createOdometerEntry,
@@ -52,8 +58,7 @@ describe('due reminders', () => {
 
   test('follow the due-soon distance in Settings', async () => {
     await renderApp({ reminders });
-    await pressButton('Settings');
-    await pressButton(/^Due soon within/);
+    await openSettingsRow(/^Due soon within/);
     await fillFields({ 'Distance in mi or km': '1,000' });
     await pressButton('Save');
     await pressButton('Back');

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { getPhotoUri } from '@/src/features/photos/photoFiles';
 
 import { createFakeAdapters } from '../fakes/fakeAdapters';
-import { renderVehicleHome } from '../support/appFlows';
+import { openSettingsRow, renderVehicleHome } from '../support/appFlows';
+import { getSharedFile } from '../support/backupActions';
 import {
   createPhoto,
   createServiceEntry,
@@ -27,15 +28,10 @@ async function renderServiceHistory(records = {}, adapters) {
   return app;
 }
 
-async function openFromSettings() {
-  await pressButton('Settings');
-  await pressButton('Service history PDF');
-}
-
 /** Returns the content of the shared file. The fake printer's PDF is its HTML. */
-async function sharePdf({ shareSheet, fileStore }) {
+async function sharePdf(adapters) {
   await pressButton('Share PDF');
-  return Buffer.from(await fileStore.readBytes(shareSheet.shareFile.mock.lastCall[0])).toString();
+  return String(getSharedFile(adapters).bytes);
 }
 
 test('the shared PDF is named after the vehicle and the date', async () => {
@@ -125,14 +121,14 @@ describe('from Settings', () => {
   test('the first active vehicle is selected', async () => {
     await renderApp(records);
 
-    await openFromSettings();
+    await openSettingsRow('Service history PDF');
 
     expect(screen.getByRole('button', { name: 'Vehicle, Blue hatch' })).toBeVisible();
   });
 
   test('choosing another vehicle keeps the options', async () => {
     const { adapters } = await renderApp(records);
-    await openFromSettings();
+    await openSettingsRow('Service history PDF');
     await pressControl('switch', 'Costs');
 
     await pressButton('Vehicle, Blue hatch');
@@ -145,7 +141,7 @@ describe('from Settings', () => {
   test('an empty garage offers to add a vehicle', async () => {
     await renderApp();
 
-    await openFromSettings();
+    await openSettingsRow('Service history PDF');
 
     expect(screen.getByRole('button', { name: 'Add a vehicle' })).toBeVisible();
   });

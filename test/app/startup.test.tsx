@@ -1,17 +1,13 @@
-import { render, screen } from '@testing-library/react-native';
-
-import { App } from '@/src/App';
+import { screen } from '@testing-library/react-native';
 
 import { openTestRepository } from '../support/openTestRepository';
-import { renderApp } from '../support/renderApp';
-import { advanceTime, pressButton } from '../support/userActions';
+import { mountApp, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 async function renderWithBrokenDatabase(breakDatabase) {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   const { adapters, repository } = await openTestRepository({});
   await breakDatabase(adapters);
-  render(<App adapters={adapters} />);
-  await advanceTime();
+  await mountApp(adapters);
   return repository;
 }
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getPhotoUri } from '@/src/features/photos/photoFiles';
 import { UNDO_DURATION_MS } from '@/src/lib/toasts';
 
 import { renderVehicleHome } from '../support/appFlows';
+import { writePhotoFiles } from '../support/backupFiles';
 import { createPhoto, createReminder, createServiceEntry } from '../support/factories';
 import { advanceTime, pressButton } from '../support/userActions';
 
@@ -14,8 +14,7 @@ const RECORDS = { serviceEntries: [service], photos: [photo], reminders: [remind
 
 async function openDeleteConfirmation() {
   const app = await renderVehicleHome(RECORDS);
-  const { fileStore } = app.adapters;
-  await fileStore.writeBytes(getPhotoUri(fileStore, photo.id), [1]);
+  await writePhotoFiles(app, RECORDS.photos);
   await pressButton(/^Oil and filter/);
   await pressButton('Delete service');
   return app;

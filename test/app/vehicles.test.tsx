@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { renderVehicleHome } from '../support/appFlows';
@@ -10,7 +9,7 @@ import {
   createVehicle,
   GERMAN_REGION,
 } from '../support/factories';
-import { renderApp } from '../support/renderApp';
+import { renderApp, returnToForeground } from '../support/renderApp';
 import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 async function openEditForm(records) {
@@ -126,12 +125,9 @@ describe('totals', () => {
   });
 
   test('reads the date again on a return to the foreground', async () => {
-    AppState.addEventListener.mockClear();
     const { adapters } = await renderApp(records);
     adapters.getCurrentTime.mockReturnValue(new Date('2026-11-01T08:00:00'));
-    await act(async () => {
-      for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
-    });
+    await returnToForeground();
     expect(await screen.findByText('$0.00')).toBeVisible();
   });
 });

@@ -4,11 +4,11 @@ import { getPhotoUri } from '@/src/features/photos/photoFiles';
 import { UNDO_DURATION_MS } from '@/src/lib/toasts';
 
 import { createFakeAdapters } from '../fakes/fakeAdapters';
-import { chooseBackupFile, openSettingsRow } from '../support/backupActions';
+import { openSettingsRow } from '../support/appFlows';
+import { chooseBackupFile } from '../support/backupActions';
 import {
   createBackupArchive,
   createBackupDocument,
-  DEFAULT_SETTINGS,
   encodeJson,
   readStoredData,
   writePhotoFiles,
@@ -20,6 +20,7 @@ import {
   createReminder,
   createServiceEntry,
   createVehicle,
+  DEFAULT_SETTINGS,
 } from '../support/factories';
 import { addPhotos } from '../support/photoFlows';
 import { renderApp } from '../support/renderApp';

@@ -2,13 +2,17 @@ import { assert, asyncProperty } from 'fast-check';
 
 import {
   createInstallation,
-  DEFAULT_SETTINGS,
   exportArchive,
   exportJson,
   importBytes,
   readStoredData,
 } from '../support/backupFiles';
-import { createFuelEntry, createPhoto, createReminder } from '../support/factories';
+import {
+  createFuelEntry,
+  createPhoto,
+  createReminder,
+  DEFAULT_SETTINGS,
+} from '../support/factories';
 import { garageArbitrary } from '../support/garageArbitrary';
 import { extractZipArchive } from '../support/zipArchives';
 

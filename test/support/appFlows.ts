@@ -14,6 +14,12 @@ export function openTab(name) {
   return pressButton(new RegExp(`^${name},`));
 }
 
+/** Starts from the Garage. */
+export async function openSettingsRow(name) {
+  await pressButton('Settings');
+  await pressButton(name);
+}
+
 /** Starts from the Log. */
 export async function addFuelEntry(textsByLabel) {
   await pressButton('Fill-up');

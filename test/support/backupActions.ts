@@ -1,10 +1,5 @@
 import { pressButton } from './userActions';
 
-export async function openSettingsRow(name) {
-  await pressButton('Settings');
-  await pressButton(name);
-}
-
 /** Picks a file with `bytes` on the import screen. */
 export async function chooseBackupFile(adapters, bytes) {
   adapters.documentPicker.pickDocument.mockResolvedValueOnce({

@@ -6,17 +6,11 @@ import {
 import { importBackup } from '@/src/features/backup/importBackup';
 import { getPhotoUri } from '@/src/features/photos/photoFiles';
 
-import { createGarageRecords } from './factories';
+import { createGarageRecords, DEFAULT_SETTINGS } from './factories';
 import { openTestRepository } from './openTestRepository';
 import { createZipArchive } from './zipArchives';
 
 // An `installation` is the `{ repository, adapters }` of openTestRepository or renderApp.
-
-export const DEFAULT_SETTINGS = {
-  economyDisplay: 'auto',
-  currencySymbol: '$',
-  dueSoonDistance: 500,
-};
 
 /** The parsed JSON of a backup with the default vehicle. */
 export function createBackupDocument(overrides = {}) {

@@ -15,6 +15,12 @@ export const GERMAN_REGION = {
   groupingSeparator: '.',
 };
 
+export const DEFAULT_SETTINGS = {
+  economyDisplay: 'auto',
+  currencySymbol: '$',
+  dueSoonDistance: 500,
+};
+
 let sequenceNumber = 0;
 
 function createIdentity(prefix) {

@@ -1,4 +1,5 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '@/src/App';
 
@@ -6,16 +7,22 @@ import { openTestRepository } from './openTestRepository';
 import { advanceTime } from './userActions';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 
+/** Renders the whole app on fake timers and waits for its first screen. */
+export async function mountApp(adapters) {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  AppState.addEventListener.mockClear();
+  const view = render(<App adapters={adapters} />);
+  await advanceTime();
+  return view;
+}
+
 /**
- * Renders the whole app on fake timers and waits for its first screen. Without `records` the garage
- * is empty; with them it also has the default vehicle. The returned `repository` reads the same
- * database as the app.
+ * Stores `records`, then mounts the app. Without `records` the garage is empty; with them it also
+ * has the default vehicle. The returned `repository` reads the same database as the app.
  */
 export async function renderApp(records, adapters = createFakeAdapters()) {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   const { repository } = await openTestRepository(records, adapters);
-  const { unmount } = render(<App adapters={adapters} />);
-  await advanceTime();
+  const { unmount } = await mountApp(adapters);
 
   function relaunchApp() {
     unmount();
@@ -23,4 +30,11 @@ export async function renderApp(records, adapters = createFakeAdapters()) {
   }
 
   return { adapters, repository, relaunchApp };
+}
+
+/** Sends the `active` state to the AppState listeners of the mounted app. */
+export async function returnToForeground() {
+  await act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+  });
 }

@@ -3,13 +3,14 @@ import { assert, constantFrom, jsonValue, property } from 'fast-check';
 import { parseBackupJson } from '@/src/features/backup/parseBackupJson';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 
-import { createBackupDocument, DEFAULT_SETTINGS, encodeJson } from '../../support/backupFiles';
+import { createBackupDocument, encodeJson } from '../../support/backupFiles';
 import {
   createFuelEntry,
   createPhoto,
   createReminder,
   createServiceEntry,
   createVehicle,
+  DEFAULT_SETTINGS,
 } from '../../support/factories';
 
 function parseDocument(overrides) {

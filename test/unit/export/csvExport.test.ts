@@ -12,12 +12,11 @@ import {
   createReminder,
   createServiceEntry,
   createVehicle,
+  DEFAULT_SETTINGS,
 } from '../../support/factories';
 
-const SETTINGS = { economyDisplay: 'auto', currencySymbol: '$', dueSoonDistance: 500 };
-
 function exportRows(kind, records, dateRange = null) {
-  const csv = buildCsv(kind, createGarageRecords(records), SETTINGS, dateRange);
+  const csv = buildCsv(kind, createGarageRecords(records), DEFAULT_SETTINGS, dateRange);
   return parse(csv, { header: true, skipEmptyLines: true, newline: '\r\n' }).data;
 }
 
@@ -26,7 +25,7 @@ function exportNote(note) {
 }
 
 test.each(Object.keys(CSV_HEADERS))('an empty %s file has a BOM and a header row', (kind) => {
-  const csv = buildCsv(kind, createGarageRecords({ vehicles: [] }), SETTINGS);
+  const csv = buildCsv(kind, createGarageRecords({ vehicles: [] }), DEFAULT_SETTINGS);
   expect(csv).toMatch(/^\uFEFFVehicle,[\w, ]+\r\n$/);
 });
 

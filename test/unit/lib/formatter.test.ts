@@ -4,10 +4,10 @@ import { calculateUnitPrice } from '@/src/domain/fuelAmounts';
 import { parseNumberField } from '@/src/lib/fieldSchemas';
 import { Formatter } from '@/src/lib/formatter';
 
-import { GERMAN_REGION, US_REGION } from '../../support/factories';
+import { DEFAULT_SETTINGS, GERMAN_REGION, US_REGION } from '../../support/factories';
 
 function createFormatter(region, settings) {
-  return new Formatter(region, { currencySymbol: '$', economyDisplay: 'auto', ...settings });
+  return new Formatter(region, { ...DEFAULT_SETTINGS, ...settings });
 }
 
 test.each([

@@ -10,11 +10,12 @@ import {
   createReminder,
   createServiceEntry,
   createVehicle,
+  DEFAULT_SETTINGS,
   TODAY,
   US_REGION,
 } from '../../support/factories';
 
-const FORMATTER = new Formatter(US_REGION, { currencySymbol: '$', economyDisplay: 'auto' });
+const FORMATTER = new Formatter(US_REGION, DEFAULT_SETTINGS);
 const OPTIONS = { dateRange: null, includesCosts: true, includesReceipts: true, paperSize: 'a4' };
 const JPEG_BYTES = [0xff, 0xd8, 0xff, 0xe0];
 const JPEG_DATA_URI = 'data:image/jpeg;base64,/9j/4A==';

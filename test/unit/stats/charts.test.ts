@@ -10,7 +10,7 @@ import {
 } from '@/src/features/stats/charts/lineGeometry';
 import { Formatter } from '@/src/lib/formatter';
 
-import { US_REGION } from '../../support/factories';
+import { DEFAULT_SETTINGS, US_REGION } from '../../support/factories';
 
 const COST_AXIS = calculateAxis(0, 400, 1);
 
@@ -47,7 +47,7 @@ describe('the value axis', () => {
     [20_000, '$20k'],
     [2_000_000, '$2M'],
   ])('labels a cost of %d as %s', (cost, expectedLabel) => {
-    const formatter = new Formatter(US_REGION, { currencySymbol: '$', economyDisplay: 'auto' });
+    const formatter = new Formatter(US_REGION, DEFAULT_SETTINGS);
 
     expect(formatCostTick(cost, formatter)).toBe(expectedLabel);
   });
