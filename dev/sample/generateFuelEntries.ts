@@ -42,8 +42,8 @@ export function generateFuelEntries(profile: VehicleProfile, today: LocalDate): 
   let previousOdometer: number | null = null;
   let consumedVolume = 0;
 
-  for (const [position, ageDays] of ages.entries()) {
-    const index = ages.length - 1 - position;
+  for (const [chronologicalIndex, ageDays] of ages.entries()) {
+    const index = ages.length - 1 - chronologicalIndex;
     const id = getSampleEntryId(profile, 'fuel', index);
     const entry = createSampleEntry(profile, id, ageDays, today);
     const economy = calculateSeasonalEconomy(fuel, entry.date) * (0.975 + 0.05 * getRandom());

@@ -24,7 +24,11 @@ export const MIN_YEAR = 1900;
 
 /** Ids become file names, so they exclude path separators and dots. */
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
-const timestampSchema = z.iso.datetime();
+/** Normalized to UTC with milliseconds and a four-digit year, so that string order is time order. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((timestamp) => new Date(timestamp).toISOString())
+  .pipe(z.iso.datetime());
 const dateSchema = z.iso.date();
 const distanceSchema = z.number().overwrite(roundDistance).min(0).max(LIMITS.distance);
 const moneySchema = z.number().overwrite(roundMoney).min(0).max(LIMITS.money);

@@ -9,6 +9,15 @@ const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{2,3})*[.\s'’]\d{3})(?:,(\d*))?$/,
 };
 
+/** Converts the digits and separators of Arabic and Persian regions, which their keypads type. */
+function convertArabicNumerals(text: string): string {
+  // Both digit ranges start at a multiple of 16.
+  return text
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replaceAll('\u066b', '.')
+    .replaceAll('\u066c', ' ');
+}
+
 /** Returns null when `text` is not a non-negative number written with `decimalMark`. */
 export function parseNumberWithMark(text: string, decimalMark: DecimalMark): number | null {
   const match = NUMBER_PATTERNS[decimalMark].exec(text.trim());
@@ -29,8 +38,9 @@ export function parseNumber(
   kind: NumberKind,
   groupingSeparator: string,
 ): number | null {
-  const dotValue = parseNumberWithMark(text, '.');
-  const commaValue = parseNumberWithMark(text, ',');
+  const latinText = convertArabicNumerals(text);
+  const dotValue = parseNumberWithMark(latinText, '.');
+  const commaValue = parseNumberWithMark(latinText, ',');
   if (dotValue === null || commaValue === null) return dotValue ?? commaValue;
 
   const isGrouped = kind === 'distance' || (kind === 'money' && text.includes(groupingSeparator));

@@ -32,7 +32,7 @@ export function findPreviousReading(
   return readings.findLast(({ id, date }) => id !== candidate.id && date <= candidate.date) ?? null;
 }
 
-/** The reading that the vehicle was added with. It stands in where no entry precedes a new one. */
+/** The reading that the vehicle was added with. It is the fallback when no entry precedes a new one. */
 export function getStartReading({ id, createdAt, startOdometer }: Vehicle): OdometerReading {
   return { id, date: convertToLocalDate(new Date(createdAt)), odometer: startOdometer };
 }

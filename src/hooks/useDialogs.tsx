@@ -5,21 +5,17 @@ import {
 } from '@/src/components/common/dialog/QuestionDialog';
 import { TextDialog, type TextOptions } from '@/src/components/common/dialog/TextDialog';
 import { useOpenDialog } from '@/src/providers/DialogProvider';
+import { normalizeText } from '@/src/lib/normalizeText';
 
 type TypedConfirmationOptions = QuestionOptions & { expectedText: string };
 
 type Dialogs = {
   requestConfirmation(options: QuestionOptions): Promise<boolean>;
-  /** Confirms only when `expectedText` is typed, compared trimmed and case-insensitively. */
+  /** Confirms only when `expectedText` is typed, compared trimmed and through `normalizeText`. */
   requestTypedConfirmation(options: TypedConfirmationOptions): Promise<boolean>;
   requestChoice<Value>(options: ChoiceOptions<Value>): Promise<Value | null>;
   requestText(options: TextOptions): Promise<string | null>;
 };
-
-/** iOS types a curly apostrophe by default, and an imported name may have a straight one. */
-function normalizeTypedText(text: string): string {
-  return text.trim().toLowerCase().replaceAll('’', "'");
-}
 
 export function useDialogs(): Dialogs {
   const openDialog = useOpenDialog();
@@ -43,7 +39,7 @@ export function useDialogs(): Dialogs {
     const text = await requestText({
       ...options,
       fieldLabel: `Type “${options.expectedText}” to confirm`,
-      isValid: (value) => normalizeTypedText(value) === normalizeTypedText(options.expectedText),
+      isValid: (value) => normalizeText(value.trim()) === normalizeText(options.expectedText.trim()),
     });
     return text !== null;
   }

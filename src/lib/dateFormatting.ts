@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { addDaysToDate, type LocalDate, parseLocalDate } from '@/src/domain/localDate';
+import { addDaysToDate, type DateRange, type LocalDate, parseLocalDate } from '@/src/domain/localDate';
 
 /** "Oct 24, 2026" */
 export function formatDate(date: LocalDate): string {
@@ -37,4 +37,9 @@ export function formatMonthYear(date: LocalDate): string {
 /** "Oct 2026" */
 export function formatShortMonthYear(date: LocalDate): string {
   return format(parseLocalDate(date), 'MMM yyyy');
+}
+
+/** "Mar 2019 – Oct 2026", or "Oct 2026" for a range within one month. */
+export function formatMonthRange({ startDate, endDate }: DateRange): string {
+  return [...new Set([startDate, endDate].map(formatShortMonthYear))].join(' – ');
 }

@@ -20,7 +20,7 @@ export function assertWithinLimit(limitName: keyof typeof IMPORT_LIMITS, value: 
 export function createRecordError(
   listName: RecordListName,
   index: number,
-  predicate: string,
+  faultText: string,
 ): UserFacingError {
-  return new UserFacingError(`${RECORD_LABELS[listName]} ${index + 1} ${predicate}.`);
+  return new UserFacingError(`${RECORD_LABELS[listName]} ${index + 1} ${faultText}.`);
 }

@@ -1,15 +1,6 @@
 import { z } from 'zod';
 
-import {
-  fuelEntrySchema,
-  type GarageRecords,
-  odometerEntrySchema,
-  photoSchema,
-  reminderSchema,
-  serviceEntrySchema,
-  settingsSchema,
-  vehicleSchema,
-} from '@/src/domain/entities';
+import { fuelEntrySchema, type GarageRecords, odometerEntrySchema, photoSchema, reminderSchema, serviceEntrySchema, settingsSchema, timestampSchema, vehicleSchema } from '@/src/domain/entities';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 
 import { assertWithinLimit, createRecordError } from './backupErrors';
@@ -28,7 +19,7 @@ const versionSchema = z.object({ schemaVersion: z.int().positive() });
 const listSchema = z.custom<unknown[]>(Array.isArray);
 
 const documentSchema = z.object({
-  exportedAt: z.iso.datetime(),
+  exportedAt: timestampSchema,
   scope: z.enum(BACKUP_SCOPES).default('garage'),
   settings: settingsSchema,
   vehicles: listSchema,

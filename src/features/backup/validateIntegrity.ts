@@ -11,11 +11,11 @@ const MAX_CREATED_AT = '9000-01-01T00:00:00.000Z';
 export function validateIntegrity(records: GarageRecords): void {
   function assertEach<ListName extends RecordListName>(
     listName: ListName,
-    failurePredicate: string,
+    faultText: string,
     isValid: (record: GarageRecords[ListName][number], index: number) => boolean,
   ): void {
     const invalidIndex = records[listName].findIndex((record, index) => !isValid(record, index));
-    if (invalidIndex >= 0) throw createRecordError(listName, invalidIndex, failurePredicate);
+    if (invalidIndex >= 0) throw createRecordError(listName, invalidIndex, faultText);
   }
 
   for (const listName of RECORD_LIST_NAMES) {

@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '@/src/device/DeviceAdapters';
+import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 
 const MIME_TYPES = {
   csv: 'text/csv',
@@ -38,7 +39,7 @@ export async function shareExportFile<Result>(
   try {
     result = await file.writeFile(uri);
   } catch (error) {
-    await fileStore.deleteFile(uri);
+    await deleteUnreferencedFiles(fileStore, [uri]);
     throw error;
   }
   await shareSheet.shareFile(uri, MIME_TYPES[file.extension]);

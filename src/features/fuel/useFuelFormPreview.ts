@@ -9,7 +9,7 @@ import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
 
 import type { FuelForm } from './fuelFormSchema';
 
-/** What the form's text amounts to so far. An unreadable field counts as blank. */
+/** The values derived from the form's current text. An unreadable field counts as blank. */
 export type FuelFormPreview = {
   typedAmounts: FuelAmounts;
   resolvedAmounts: FuelAmounts;

@@ -17,7 +17,7 @@ const WARNING_TEXTS: Record<OdometerWarning['kind'], { title: string; comparison
   largeIncrease: { title: 'Check the odometer', comparison: 'far above' },
 };
 
-/** Returns a function that resolves to false when the owner chooses to fix a doubtful reading. */
+/** Returns a function that resolves to false when the owner chooses to fix a flagged reading. */
 export function useOdometerConfirmation(): (entry: LogRecord['entry']) => Promise<boolean> {
   const { vehicle, records } = useVehicleLog();
   const { requestConfirmation } = useDialogs();

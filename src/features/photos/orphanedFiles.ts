@@ -3,7 +3,8 @@ import { type FileStore, STORAGE_DIRECTORIES } from '@/src/device/DeviceAdapters
 import type { PhotoAttachment } from '@/src/domain/entities';
 
 import { readFormDraft, type RestoredForm } from './formDraft';
-import { deletePhotoFiles, deleteUnreferencedFiles, getPhotoFileName } from './photoFiles';
+import { deletePhotoFiles, getPhotoFileName } from './photoFiles';
+import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 
 async function getReferencedPhotoIds(
   repository: Repository,

@@ -8,8 +8,8 @@ import { showErrorToast } from '@/src/lib/toasts';
 import { useAdapters, useRepository } from '@/src/providers/ServicesProvider';
 
 import { deleteUnsavedPhotoFiles } from './orphanedFiles';
-import { deleteUnreferencedFiles } from './photoFiles';
 import { storePhoto } from './storePhoto';
+import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 
 type PickImages = () => Promise<readonly ImageFile[]>;
 

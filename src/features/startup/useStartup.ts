@@ -29,7 +29,7 @@ const FONTS = {
 };
 
 async function startApp(adapters: DeviceAdapters): Promise<StartupState> {
-  // A font failure must not lock the owner out: text falls back to the system font.
+  // A font failure must not block start-up: text falls back to the system font.
   const fontsLoaded = loadAsync(FONTS).catch((error: unknown) => logError('Font loading', error));
   try {
     const repository = await Repository.open(adapters);

@@ -1,11 +1,6 @@
 import { type DateRange, getMonthStart, type LocalDate } from '@/src/domain/localDate';
 import { BAR_COUNTS, type StatsPeriod } from '@/src/domain/stats/periods';
-import {
-  formatMonthDay,
-  formatMonthYear,
-  formatShortDate,
-  formatShortMonthYear,
-} from '@/src/lib/dateFormatting';
+import { formatMonthDay, formatMonthYear, formatShortDate } from '@/src/lib/dateFormatting';
 
 /** "12 months" */
 export function formatChartDuration(period: StatsPeriod): string {
@@ -31,9 +26,4 @@ export function formatDayRange({ startDate, endDate }: DateRange, today: LocalDa
   if (getMonthStart(startDate) !== getMonthStart(endDate)) return `${startText} – ${endText}`;
   const endTextWithoutMonth = endText.slice(endText.indexOf(' ') + 1);
   return `${startText}–${endTextWithoutMonth}`;
-}
-
-/** "Mar 2019 – Oct 2026", or "Oct 2026" for a range within one month. */
-export function formatMonthRange({ startDate, endDate }: DateRange): string {
-  return [...new Set([startDate, endDate].map(formatShortMonthYear))].join(' – ');
 }

@@ -42,6 +42,8 @@ describe('parseNumber', () => {
     ['1,250', 'money', '.', 1.25],
     ['0,250', 'money', ',', 0.25],
     ['1.250,75', 'money', ',', 1250.75],
+    ['\u0664\u0660\u066b\u0665', 'quantity', '\u066c', 40.5],
+    ['\u06f4\u06f2\u066c\u06f0\u06f0\u06f9', 'distance', '\u066c', 42009],
   ])('reads "%s" as %s with grouping "%s" as %d', (text, kind, groupingSeparator, expected) => {
     expect(parseNumber(text, kind, groupingSeparator)).toBe(expected);
   });

@@ -29,3 +29,12 @@ test('an incomplete file is deleted and not shared', async () => {
   expect(await adapters.fileStore.listFileNames('exports')).toEqual([]);
   expect(adapters.shareSheet.shareFile).not.toHaveBeenCalled();
 });
+
+test('a failed cleanup does not replace the error of the write', async () => {
+  const adapters = createFakeAdapters();
+  const error = new Error('Injected failure: write');
+  const file = { nameParts: [], extension: 'zip', writeFile: () => Promise.reject(error) };
+  adapters.fileStore.failNextWrite();
+
+  await expect(shareExportFile(adapters, file)).rejects.toBe(error);
+});

@@ -6,6 +6,8 @@ import { Formatter } from '@/src/lib/formatter';
 
 import { DEFAULT_SETTINGS, GERMAN_REGION, US_REGION } from '../../support/factories';
 
+const ARABIC_REGION = { decimalSeparator: '\u066b', groupingSeparator: '\u066c' };
+
 function createFormatter(region, settings) {
   return new Formatter(region, { ...DEFAULT_SETTINGS, ...settings });
 }
@@ -35,7 +37,7 @@ test.each([
 ])('writes any stored %s as field text that parses back to it', (fieldType, scale) => {
   fc.assert(
     fc.property(
-      fc.constantFrom(US_REGION, GERMAN_REGION),
+      fc.constantFrom(US_REGION, GERMAN_REGION, ARABIC_REGION),
       fc.nat(99_999_999),
       (region, scaledValue) => {
         const text = createFormatter(region).formatFieldValue(scaledValue / scale);

@@ -8,10 +8,10 @@ import type { AllTimeStats } from '@/src/domain/stats/allTimeStats';
 import type { VehicleUnits } from '@/src/domain/units';
 import { useFormatter } from '@/src/hooks/useFormatter';
 
-import { formatMonthRange } from '../periodLabels';
 import { buildSummaryFigures } from '../summaryFigures';
 import { IntervalRow } from './IntervalRow';
 import { StatsCard } from './StatsCard';
+import { formatMonthRange } from '@/src/lib/dateFormatting';
 
 type Props = { stats: AllTimeStats; units: VehicleUnits };
 
