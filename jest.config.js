@@ -38,7 +38,5 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
   // Each read of a global through Jest's sandbox is slow.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object'],
-  // The default leaves one core idle, which is half of a two-core machine.
-  maxWorkers: '100%',
   testTimeout: 60_000,
 };

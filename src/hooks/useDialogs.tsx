@@ -4,8 +4,8 @@ import {
   type QuestionOptions,
 } from '@/src/components/common/dialog/QuestionDialog';
 import { TextDialog, type TextOptions } from '@/src/components/common/dialog/TextDialog';
-import { useOpenDialog } from '@/src/providers/DialogProvider';
 import { normalizeText } from '@/src/lib/normalizeText';
+import { useOpenDialog } from '@/src/providers/DialogProvider';
 
 type TypedConfirmationOptions = QuestionOptions & { expectedText: string };
 
@@ -39,7 +39,8 @@ export function useDialogs(): Dialogs {
     const text = await requestText({
       ...options,
       fieldLabel: `Type “${options.expectedText}” to confirm`,
-      isValid: (value) => normalizeText(value.trim()) === normalizeText(options.expectedText.trim()),
+      isValid: (value) =>
+        normalizeText(value.trim()) === normalizeText(options.expectedText.trim()),
     });
     return text !== null;
   }

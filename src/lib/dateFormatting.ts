@@ -1,6 +1,11 @@
 import { format } from 'date-fns/format';
 
-import { addDaysToDate, type DateRange, type LocalDate, parseLocalDate } from '@/src/domain/localDate';
+import {
+  addDaysToDate,
+  type DateRange,
+  type LocalDate,
+  parseLocalDate,
+} from '@/src/domain/localDate';
 
 /** "Oct 24, 2026" */
 export function formatDate(date: LocalDate): string {

@@ -97,6 +97,18 @@ describe('search', () => {
 
 describe('Record Detail', () => {
   test.each([
+    ['Fill-up ·', ['$35.00', '42,000 mi', '10.0 gal', '$3.500 / gal', 'Full', 'Harbor Road']],
+    ['Oil and filter', ['$80.00', '42,000 mi', 'Oil and filter', 'Oil', 'Northside', '0W-20']],
+  ])('shows every field of "%s"', async (rowTitle, expectedTexts) => {
+    await renderVehicleHome({
+      fuelEntries: [createFuelEntry({ note: 'Harbor Road' })],
+      serviceEntries: [createServiceEntry({ shop: 'Northside', notes: '0W-20' })],
+    });
+    await pressButton(new RegExp(`^${rowTitle}`));
+    for (const text of expectedTexts) expect(screen.getByText(text)).toBeVisible();
+  });
+
+  test.each([
     [{}, '300 mi on 10.0 gal since the full tank on Oct 11'],
     [{ fullTank: false }, 'A partial fill-up counts toward the next full tank.'],
     [{ missedPrevious: true }, 'A fill-up was missed. Economy resumes with the next full tank.'],

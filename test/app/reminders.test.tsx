@@ -115,6 +115,15 @@ describe('the Reminders tab', () => {
     expect(screen.getByRole('radio', { name: 'Tires' })).toBeChecked();
   });
 
+  test('pre-fills the service of Mark done from the reminder', async () => {
+    const { repository } = await openReminders({ reminders: [DUE_AT_43000] });
+    await pressButton(/^Mark done/);
+    await pressButton('Save');
+    expect((await repository.getGarageRecords()).serviceEntries).toMatchObject([
+      { types: ['oil'], title: 'Oil change', odometer: 42000 },
+    ]);
+  });
+
   test('deletes a reminder after confirmation', async () => {
     await openReminders({ reminders: [DUE_AT_43000] });
     await pressButton(/^Edit Oil change/);
@@ -136,11 +145,14 @@ describe('the reminder form', () => {
     expect(screen.getByText('Due at 45,000 mi or on Apr 24, 2027')).toBeVisible();
   });
 
-  test('requires an interval', async () => {
+  test.each([
+    ['', 'Enter a distance, months or both'],
+    ['0', 'Must be more than 0'],
+  ])('refuses the interval "%s"', async (intervalText, expectedMessage) => {
     await openNewForm();
-    await fillFields({ 'Every (mi)': '' });
+    await fillFields({ 'Every (mi)': intervalText });
     await pressButton('Save');
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter a distance, months or both');
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
   test('applies the template of a newly selected type', async () => {

@@ -58,8 +58,11 @@ test('saves an expense without an odometer', async () => {
   expect(getRecordRowLabels()).toEqual(['Insurance, Oct 24, $640.00']);
 });
 
-test('edits an imported service that has no odometer', async () => {
-  await renderVehicleHome({ serviceEntries: [createServiceEntry({ odometer: null })] });
+test.each([
+  ['no odometer', { odometer: null }],
+  ['a future date', { date: '2026-12-01' }],
+])('edits an imported service that has %s', async (_description, overrides) => {
+  await renderVehicleHome({ serviceEntries: [createServiceEntry(overrides)] });
   await pressButton(/^Oil and filter/);
   await pressButton('Edit');
   await fillFields({ Cost: '95' });
@@ -71,4 +74,21 @@ test('fills the shop from a recent one', async () => {
   await openServiceForm([], { serviceEntries: [createServiceEntry({ shop: 'Quick Lube' })] });
   await pressButton('Quick Lube');
   expect(screen.getByLabelText('Shop')).toHaveDisplayValue('Quick Lube');
+});
+
+test.each([
+  ['Title', 60],
+  ['Notes', 2000],
+])('limits %s to %d characters', async (label, maxLength) => {
+  await openServiceForm(['Insurance']);
+  await fillFields({ [label]: 'x'.repeat(maxLength + 1) });
+  await pressButton('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(`Use at most ${maxLength} characters`);
+});
+
+test('warns about an odometer below that of an earlier service', async () => {
+  await openServiceForm(['Oil'], { serviceEntries: [createServiceEntry({ date: '2026-10-01' })] });
+  await fillFields({ Odometer: '41999' });
+  await pressButton('Save');
+  expect(screen.getByText('Odometer out of order')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../fakes/fakeAdapters';
-import { renderVehicleHome } from '../support/appFlows';
+import { openTab, renderVehicleHome } from '../support/appFlows';
 import {
   createFuelEntry,
   createReminder,
@@ -130,4 +130,11 @@ describe('totals', () => {
     await returnToForeground();
     expect(await screen.findByText('$0.00')).toBeVisible();
   });
+});
+
+test('the header shows the economy of the latest tank', async () => {
+  const fuelEntries = [42000, 42300, 42660].map((odometer) => createFuelEntry({ odometer }));
+  await renderVehicleHome({ fuelEntries });
+  await openTab('Reminders');
+  expect(screen.getByText('36.0 MPG')).toBeVisible();
 });

@@ -27,17 +27,28 @@ describe('the current odometer', () => {
   });
 });
 
-describe('saveVehicle', () => {
-  const records = { fuelEntries: [createFuelEntry()] };
+test('the month-to-date cost excludes an imported entry with a future date', async () => {
+  const { repository } = await openTestRepository({
+    fuelEntries: [createFuelEntry({ totalCost: 35 }), createFuelEntry({ date: '2026-10-25' })],
+  });
+  const [summary] = await repository.getVehicleSummaries(TODAY);
+  expect(summary.monthToDateCost).toBe(35);
+});
 
+describe('saveVehicle', () => {
   test('keeps the entries of an edited vehicle', async () => {
+    const records = { fuelEntries: [createFuelEntry()] };
     const { repository } = await openTestRepository(records);
     await repository.saveVehicle(createVehicle({ name: 'Renamed' }));
     expect(await repository.getGarageRecords()).toMatchObject(records);
   });
 
-  test('rejects a change of units once the vehicle has entries', async () => {
-    const { repository } = await openTestRepository(records);
+  test.each([
+    ['fuelEntries', createFuelEntry()],
+    ['serviceEntries', createServiceEntry()],
+    ['odometerEntries', createOdometerEntry()],
+  ])('rejects a change of units once the vehicle has %s', async (listName, entry) => {
+    const { repository } = await openTestRepository({ [listName]: [entry] });
     await expect(repository.saveVehicle(createVehicle({ fuelUnit: 'L' }))).rejects.toThrow(
       /Cannot change the units/,
     );

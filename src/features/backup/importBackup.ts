@@ -1,11 +1,11 @@
 import type { Repository } from '@/src/database/Repository';
 import type { DeviceAdapters } from '@/src/device/DeviceAdapters';
+import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 import { logError } from '@/src/lib/logError';
 import { type ProgressCallback, yieldToEventLoop } from '@/src/lib/progress';
 
 import { dismissBackupPrompt, markBackedUp } from './backupStatus';
 import { applyRestorePlan, hasChanges, planRestore, type RestorePlan } from './restoreBackup';
-import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 
 type ImportCallbacks = {
   onProgress: ProgressCallback;

@@ -1,6 +1,16 @@
 import { z } from 'zod';
 
-import { fuelEntrySchema, type GarageRecords, odometerEntrySchema, photoSchema, reminderSchema, serviceEntrySchema, settingsSchema, timestampSchema, vehicleSchema } from '@/src/domain/entities';
+import {
+  fuelEntrySchema,
+  type GarageRecords,
+  odometerEntrySchema,
+  photoSchema,
+  reminderSchema,
+  serviceEntrySchema,
+  settingsSchema,
+  timestampSchema,
+  vehicleSchema,
+} from '@/src/domain/entities';
 import { UserFacingError } from '@/src/lib/UserFacingError';
 
 import { assertWithinLimit, createRecordError } from './backupErrors';

@@ -1,10 +1,10 @@
 import type { Repository } from '@/src/database/Repository';
 import { type FileStore, STORAGE_DIRECTORIES } from '@/src/device/DeviceAdapters';
 import type { PhotoAttachment } from '@/src/domain/entities';
+import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 
 import { readFormDraft, type RestoredForm } from './formDraft';
 import { deletePhotoFiles, getPhotoFileName } from './photoFiles';
-import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 
 async function getReferencedPhotoIds(
   repository: Repository,

@@ -1,9 +1,9 @@
 import type { Repository } from '@/src/database/Repository';
 import type { DeviceAdapters, ImageFile } from '@/src/device/DeviceAdapters';
 import type { PhotoAttachment } from '@/src/domain/entities';
+import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 
 import { getPhotoUri } from './photoFiles';
-import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 
 const PHOTO_ENCODING = { maxLongEdge: 2048, quality: 0.8 };
 

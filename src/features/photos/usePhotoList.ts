@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ImageFile } from '@/src/device/DeviceAdapters';
 import type { PhotoAttachment } from '@/src/domain/entities';
+import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 import { logError } from '@/src/lib/logError';
 import { runWithErrorToast } from '@/src/lib/runWithErrorToast';
 import { showErrorToast } from '@/src/lib/toasts';
@@ -9,7 +10,6 @@ import { useAdapters, useRepository } from '@/src/providers/ServicesProvider';
 
 import { deleteUnsavedPhotoFiles } from './orphanedFiles';
 import { storePhoto } from './storePhoto';
-import { deleteUnreferencedFiles } from '@/src/lib/deleteUnreferencedFiles';
 
 type PickImages = () => Promise<readonly ImageFile[]>;
 

@@ -86,11 +86,14 @@ test('accepts a file that an editor saved with a BOM and indentation', () => {
   expect(parseBackupJson(bytes).records.vehicles).toEqual(document.vehicles);
 });
 
-test.each(['2026-10-02T17:00:00Z', '2026-10-02T22:30:00+05:30'])('normalizes the timestamp %s', (createdAt) => {
-  const { records } = parseDocument({ fuelEntries: [createFuelEntry({ createdAt })] });
+test.each(['2026-10-02T17:00:00Z', '2026-10-02T22:30:00+05:30'])(
+  'normalizes the timestamp %s',
+  (createdAt) => {
+    const { records } = parseDocument({ fuelEntries: [createFuelEntry({ createdAt })] });
 
-  expect(records.fuelEntries[0].createdAt).toBe('2026-10-02T17:00:00.000Z');
-});
+    expect(records.fuelEntries[0].createdAt).toBe('2026-10-02T17:00:00.000Z');
+  },
+);
 
 test('ignores a path in the file', () => {
   const photo = createPhoto();

@@ -131,6 +131,15 @@ describe('economy units', () => {
     ).toBeCloseTo(expectedValue, 1);
   });
 
+  test.each([
+    ['mpgUk', 4.54609],
+    ['mpgUs', 3.785411784],
+    ['kmPerL', 1.609344],
+  ])('1 mi per litre in %s is the exact factor %d', (economyUnit, expectedValue) => {
+    const units = { distanceUnit: 'mi', fuelUnit: 'L' };
+    expect(convertEconomy(1, units, economyUnit)).toBeCloseTo(expectedValue, 10);
+  });
+
   test('300 km on 45 kWh is 15 kWh/100km', () => {
     expect(
       convertEconomy(300 / 45, { distanceUnit: 'km', fuelUnit: 'kWh' }, 'kwhPer100Km'),

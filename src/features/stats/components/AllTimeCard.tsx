@@ -7,11 +7,11 @@ import { getFuelWording } from '@/src/constants/wording';
 import type { AllTimeStats } from '@/src/domain/stats/allTimeStats';
 import type { VehicleUnits } from '@/src/domain/units';
 import { useFormatter } from '@/src/hooks/useFormatter';
+import { formatMonthRange } from '@/src/lib/dateFormatting';
 
 import { buildSummaryFigures } from '../summaryFigures';
 import { IntervalRow } from './IntervalRow';
 import { StatsCard } from './StatsCard';
-import { formatMonthRange } from '@/src/lib/dateFormatting';
 
 type Props = { stats: AllTimeStats; units: VehicleUnits };
 
