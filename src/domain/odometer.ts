@@ -32,7 +32,7 @@ export function findPreviousReading(
   return readings.findLast(({ id, date }) => id !== candidate.id && date <= candidate.date) ?? null;
 }
 
-/** The reading that the vehicle was added with. It is the fallback when no entry precedes a new one. */
+/** The vehicle's starting odometer, which is the previous reading of its first entry. */
 export function getStartReading({ id, createdAt, startOdometer }: Vehicle): OdometerReading {
   return { id, date: convertToLocalDate(new Date(createdAt)), odometer: startOdometer };
 }

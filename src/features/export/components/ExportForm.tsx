@@ -10,6 +10,7 @@ import { Notice } from '@/src/components/common/Notice';
 import { SegmentedControl } from '@/src/components/common/SegmentedControl';
 import type { GarageRecords } from '@/src/domain/entities';
 import { filterRecordsByVehicle } from '@/src/domain/garageRecords';
+import { buildVehicleChoices } from '@/src/features/vehicles/buildVehicleChoices';
 import { useDialogs } from '@/src/hooks/useDialogs';
 import { useExclusiveAction } from '@/src/hooks/useExclusiveAction';
 import { useRootNavigation } from '@/src/navigation/routes';
@@ -56,14 +57,7 @@ export function ExportForm({ records, initialVehicleId }: Props): ReactElement {
   async function chooseVehicle(): Promise<void> {
     const chosenId = await requestChoice({
       title: 'Vehicle',
-      choices: [
-        ALL_VEHICLES_CHOICE,
-        ...records.vehicles.map(({ id, name, archived }) => ({
-          value: id,
-          label: name,
-          description: archived ? 'Archived' : undefined,
-        })),
-      ],
+      choices: [ALL_VEHICLES_CHOICE, ...buildVehicleChoices(records.vehicles)],
       selectedValue: vehicleId ?? ALL_VEHICLES_CHOICE.value,
     });
     if (chosenId === null) return;

@@ -7,6 +7,7 @@ import { PickerRow } from '@/src/components/common/form/PickerRow';
 import type { Vehicle } from '@/src/domain/entities';
 import type { VehicleLog } from '@/src/domain/vehicleLog';
 import { EXPORT_FAILED_MESSAGE } from '@/src/features/export/shareExportFile';
+import { buildVehicleChoices } from '@/src/features/vehicles/buildVehicleChoices';
 import { useCancelableAction } from '@/src/hooks/useCancelableAction';
 import { useDialogs } from '@/src/hooks/useDialogs';
 import { useFormatter } from '@/src/hooks/useFormatter';
@@ -45,11 +46,7 @@ export function ServiceHistoryForm({ vehicles, log, onVehicleChange }: Props): R
   async function chooseVehicle(): Promise<void> {
     const vehicleId = await requestChoice({
       title: 'Vehicle',
-      choices: vehicles.map(({ id, name, archived }) => ({
-        value: id,
-        label: name,
-        description: archived ? 'Archived' : undefined,
-      })),
+      choices: buildVehicleChoices(vehicles),
       selectedValue: log.vehicle.id,
     });
     if (vehicleId !== null) onVehicleChange(vehicleId);
