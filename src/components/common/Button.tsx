@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/src/constants/layout';
 import { useThemeColors } from '@/src/hooks/useThemeColors';
 
 import { AppText } from './AppText';
@@ -25,6 +26,7 @@ type Props = {
   isDisabled?: boolean;
   /** Needed when `label` is ambiguous without its surroundings. */
   accessibilityLabel?: string;
+  maxFontScale?: number;
   className?: string;
 };
 
@@ -37,6 +39,7 @@ export function Button({
   isBusy = false,
   isDisabled = false,
   accessibilityLabel,
+  maxFontScale = MAX_FONT_SCALE,
   className = '',
 }: Props): ReactElement {
   const colors = useThemeColors();
@@ -58,6 +61,7 @@ export function Button({
         variant={isCompact ? 'label' : 'body'}
         weight="semibold"
         color={color}
+        maxFontSizeMultiplier={maxFontScale}
         className="shrink text-center"
       >
         {label}

@@ -21,8 +21,18 @@ export function FuelFormFooter({ interval, onNext, onSave }: Props): ReactElemen
         maxFontScale={COMPACT_MAX_FONT_SCALE}
         className="flex-1"
       />
-      <Button label="Next" variant="secondary" onPress={onNext} />
-      <Button label="Save" className="min-w-[28%]" onPress={onSave} />
+      <Button
+        label="Next"
+        variant="secondary"
+        maxFontScale={COMPACT_MAX_FONT_SCALE}
+        onPress={onNext}
+      />
+      <Button
+        label="Save"
+        className="min-w-[28%]"
+        maxFontScale={COMPACT_MAX_FONT_SCALE}
+        onPress={onSave}
+      />
     </>
   );
 }

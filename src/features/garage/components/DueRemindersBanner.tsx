@@ -23,7 +23,7 @@ const COLLAPSED_ROW_COUNT = 3;
 function DueReminderRow({ vehicle, state }: DueReminder): ReactElement {
   const navigation = useRootNavigation();
   const remainingText = describeRemaining(state.nextDeadline, vehicle, useFormatter());
-  const lineCount = useIsLargeText() ? 2 : 1;
+  const isLargeText = useIsLargeText();
 
   function openReminders(): void {
     selectVehicle(vehicle.id);
@@ -37,27 +37,24 @@ function DueReminderRow({ vehicle, state }: DueReminder): ReactElement {
       onPress={openReminders}
       className="min-h-11 flex-row items-center gap-2 active:opacity-60"
     >
-      <View className="flex-1 flex-row flex-wrap gap-x-2 py-1.5">
-        <AppText variant="label" weight="semibold" numberOfLines={lineCount} className="max-w-full">
-          {state.reminder.title}
-        </AppText>
+      <View className={`flex-1 py-1.5 ${isLargeText ? '' : 'flex-row items-center gap-2'}`}>
+        <View className={`flex-row flex-wrap gap-x-2 ${isLargeText ? '' : 'flex-1'}`}>
+          <AppText variant="label" weight="semibold" numberOfLines={1} className="max-w-full">
+            {state.reminder.title}
+          </AppText>
+          <AppText variant="label" color="text-secondary" numberOfLines={1} className="max-w-full">
+            {vehicle.name}
+          </AppText>
+        </View>
         <AppText
           variant="label"
-          color="text-secondary"
-          numberOfLines={lineCount}
-          className="max-w-full"
+          weight="semibold"
+          color={STATUS_STYLES[state.status].tone}
+          className={isLargeText ? '' : 'max-w-[45%] text-right'}
         >
-          {vehicle.name}
+          {remainingText}
         </AppText>
       </View>
-      <AppText
-        variant="label"
-        weight="semibold"
-        color={STATUS_STYLES[state.status].tone}
-        className="max-w-[45%] text-right"
-      >
-        {remainingText}
-      </AppText>
       <Icon name="chevron-forward" size={16} color="warning" />
     </Pressable>
   );
