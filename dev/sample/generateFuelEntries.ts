@@ -66,6 +66,7 @@ export function generateFuelEntries(profile: VehicleProfile, today: LocalDate): 
       volume,
       pricePerUnit,
       totalCost: calculateTotalCost(volume, pricePerUnit),
+      calculatedAmount: 'totalCost',
       fullTank,
       missedPrevious: missedIndexes.includes(index + 1),
       note: station.name,

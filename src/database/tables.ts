@@ -59,6 +59,7 @@ export const FUEL_ENTRIES_TABLE: Table<FuelEntry> = {
     volume: 'scalar',
     pricePerUnit: 'scalar',
     totalCost: 'money',
+    calculatedAmount: 'scalar',
     fullTank: 'boolean',
     missedPrevious: 'boolean',
     note: 'scalar',

@@ -16,7 +16,10 @@ export type FuelInterval = {
 };
 
 /** The fields of a fill-up that its economy depends on. */
-export type EconomyInput = Omit<FuelEntry, 'vehicleId' | 'pricePerUnit' | 'totalCost' | 'note'>;
+export type EconomyInput = Pick<
+  FuelEntry,
+  'id' | 'date' | 'odometer' | 'createdAt' | 'volume' | 'fullTank' | 'missedPrevious'
+>;
 
 const MIN_INTERVAL_COUNT_FOR_OUTLIERS = 5;
 const HIGH_OUTLIER_RATIO = 1.7;

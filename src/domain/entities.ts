@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { roundDistance, roundMoney, roundQuantity } from './decimal';
+import { FUEL_AMOUNT_NAMES } from './fuelAmounts';
 import { SERVICE_TYPES } from './serviceTypes';
 import { DISTANCE_UNITS, ECONOMY_DISPLAYS, FUEL_UNITS } from './units';
 
@@ -69,6 +70,8 @@ export const fuelEntrySchema = odometerEntrySchema.extend({
   volume: quantitySchema.positive().max(LIMITS.volume),
   pricePerUnit: quantitySchema.min(0).max(LIMITS.money).nullable().default(null),
   totalCost: moneySchema,
+  /** The amount that the form derived from the other two. It follows them when they are edited. */
+  calculatedAmount: z.enum(FUEL_AMOUNT_NAMES).nullable().default(null),
   fullTank: z.boolean(),
   missedPrevious: z.boolean(),
   note: createTextSchema(LIMITS.notesLength).nullable().default(null),

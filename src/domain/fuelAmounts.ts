@@ -1,11 +1,9 @@
 import { calculateTotalCost, roundMoney, roundQuantity } from './decimal';
 
+export const FUEL_AMOUNT_NAMES = ['volume', 'pricePerUnit', 'totalCost'] as const;
+
 /** Null stands for an amount that was not given or cannot be derived. */
-export type FuelAmounts = {
-  volume: number | null;
-  pricePerUnit: number | null;
-  totalCost: number | null;
-};
+export type FuelAmounts = Record<(typeof FUEL_AMOUNT_NAMES)[number], number | null>;
 
 const PRICE_TOLERANCE = 0.01;
 /** A misplaced decimal mark changes a price by a factor of 10 or more. */

@@ -67,3 +67,9 @@ export function findOdometerWarning(
     ? { kind: 'largeIncrease', reading: previousReading }
     : null;
 }
+
+/** Counts the sorted `readings` that are lower than the one before them. */
+export function countOutOfOrderReadings(readings: readonly OdometerReading[]): number {
+  return readings.filter(({ odometer }, index) => odometer < (readings[index - 1]?.odometer ?? 0))
+    .length;
+}

@@ -49,6 +49,13 @@ it('previews the source, the period, the economy and the latest records', async 
   expect(screen.getByText('$36.00')).toBeOnTheScreen();
 });
 
+it('points out readings that conflict with those of the chosen vehicle', async () => {
+  const fuelEntries = [createFuelEntry({ date: '2024-05-01', odometer: 9000 })];
+  await pickFile(FUELLY_TEXT.replaceAll('Pickup', 'Blue hatch'), { fuelEntries });
+
+  expect(screen.getByText(/^Odometer out of order: 1 reading/)).toBeOnTheScreen();
+});
+
 it('imports into a new vehicle and shows it in the Garage', async () => {
   const { repository } = await pickFile(FUELLY_TEXT);
 

@@ -205,20 +205,23 @@ describe('closing', () => {
   });
 });
 
-describe('editing the volume', () => {
-  test.each([
-    ['recalculates a calculated total', { Price: '3.459' }, 38.05],
-    ['keeps a typed total', { Total: '35.28' }, 35.28],
-  ])('%s', async (_description, costFields, expectedTotal) => {
+test.each([
+  [{ Volume: '100', Price: '3.459' }, { Volume: '10' }, { pricePerUnit: 3.459, totalCost: 34.59 }],
+  [{ Volume: '12.5', Price: '3.20' }, { Price: '3.50' }, { volume: 12.5, totalCost: 43.75 }],
+  [{ Volume: '10', Total: '35' }, { Volume: '14' }, { pricePerUnit: 2.5, totalCost: 35 }],
+  [{ Price: '3', Total: '300' }, { Total: '30' }, { volume: 10, pricePerUnit: 3 }],
+])(
+  'saved as %j and edited to %j, the calculated amount follows',
+  async (savedFields, editedFields, expectedAmounts) => {
     const { repository } = await renderVehicleHome();
-    await addFuelEntry({ Odometer: '42300', Volume: '10.2', ...costFields });
-    await pressButton(/^Fill-up · 10.2 gal/);
+    await addFuelEntry({ Odometer: '42300', ...savedFields });
+    await pressButton(/^Fill-up · /);
     await pressButton('Edit');
-    await fillFields({ Volume: '11' });
+    await fillFields(editedFields);
     await pressButton('Save');
-    expect(await getLatestFuelEntry(repository)).toMatchObject({ totalCost: expectedTotal });
-  });
-});
+    expect(await getLatestFuelEntry(repository)).toMatchObject(expectedAmounts);
+  },
+);
 
 describe('the missed fill-up hint', () => {
   const steadyEntries = [0, 1, 2, 3, 4, 5].map((index) =>

@@ -63,6 +63,7 @@ export function createFuelEntry(overrides = {}) {
     volume: 10,
     pricePerUnit: 3.5,
     totalCost: 35,
+    calculatedAmount: null,
     fullTank: true,
     missedPrevious: false,
     note: null,

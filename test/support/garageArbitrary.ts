@@ -56,6 +56,7 @@ const vehicleTree = fc.record({
       volume: createDecimal(LIMITS.volume, 1e6, 1),
       pricePerUnit: fc.option(createDecimal(LIMITS.money, 1e6)),
       totalCost: money,
+      calculatedAmount: fc.constantFrom(null, 'volume', 'pricePerUnit', 'totalCost'),
       fullTank: fc.boolean(),
       missedPrevious: fc.boolean(),
       note: notes,

@@ -22,6 +22,7 @@ CREATE TABLE fuelEntries (
   volume REAL NOT NULL CHECK (volume > 0),
   pricePerUnit REAL CHECK (pricePerUnit >= 0),
   totalCostHundredths INTEGER NOT NULL CHECK (totalCostHundredths >= 0),
+  calculatedAmount TEXT CHECK (calculatedAmount IN ('volume', 'pricePerUnit', 'totalCost')),
   fullTank INTEGER NOT NULL CHECK (fullTank IN (0, 1)),
   missedPrevious INTEGER NOT NULL CHECK (missedPrevious IN (0, 1)),
   note TEXT,

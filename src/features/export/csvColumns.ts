@@ -34,6 +34,7 @@ export const CSV_HEADERS = {
     economyUnit: 'Economy unit',
     note: 'Note',
     photoCount: 'Photos',
+    calculatedAmount: 'Calculated',
     ...IDENTITY_HEADERS,
   } satisfies CsvHeaders<
     FuelEntry,

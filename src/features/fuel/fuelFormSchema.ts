@@ -1,9 +1,8 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { calculateTotalCost } from '@/src/domain/decimal';
 import { type FuelEntry, LIMITS } from '@/src/domain/entities';
-import { calculateUnitPrice, type FuelAmounts, resolveFuelAmounts } from '@/src/domain/fuelAmounts';
+import { FUEL_AMOUNT_NAMES, type FuelAmounts, resolveFuelAmounts } from '@/src/domain/fuelAmounts';
 import type { LocalDate } from '@/src/domain/localDate';
 import type { Region } from '@/src/domain/region';
 import {
@@ -49,15 +48,21 @@ export function createFuelFormSchema(
       },
     )
     .transform((fields) => {
-      const { volume, pricePerUnit, totalCost } = resolveFuelAmounts(fields);
-      return { ...fields, volume: volume ?? 0, pricePerUnit, totalCost: totalCost ?? 0 };
+      const amounts = resolveFuelAmounts(fields);
+      return {
+        ...fields,
+        volume: amounts.volume ?? 0,
+        pricePerUnit: amounts.pricePerUnit,
+        totalCost: amounts.totalCost ?? 0,
+        calculatedAmount: FUEL_AMOUNT_NAMES.find((name) => amounts[name] !== fields[name]) ?? null,
+      };
     })
     .superRefine((fields, context) => {
       if (fields.volume === 0) {
         context.addIssue({ code: 'custom', path: ['volume'], message: NOT_POSITIVE_MESSAGE });
       }
       // A calculated amount can exceed its limit although the two typed ones do not.
-      for (const name of ['volume', 'pricePerUnit', 'totalCost'] as const) {
+      for (const name of FUEL_AMOUNT_NAMES) {
         if ((fields[name] ?? 0) > (name === 'volume' ? LIMITS.volume : LIMITS.money)) {
           context.addIssue({ code: 'custom', path: [name], message: TOO_LARGE_MESSAGE });
         }
@@ -65,19 +70,23 @@ export function createFuelFormSchema(
     });
 }
 
-/**
- * Blanks the amount that was calculated when `entry` was saved, so that it follows an edit of the
- * other two. Where either could have been calculated, the total counts as typed.
- */
-function getTypedAmounts({ volume, pricePerUnit, totalCost }: FuelEntry): FuelAmounts {
-  if (pricePerUnit === null || pricePerUnit === calculateUnitPrice(totalCost, volume)) {
-    return { volume, pricePerUnit: null, totalCost: totalCost === 0 ? null : totalCost };
-  }
-  if (volume === resolveFuelAmounts({ volume: null, pricePerUnit, totalCost }).volume) {
-    return { volume: null, pricePerUnit, totalCost };
-  }
-  const isTotalCalculated = totalCost === calculateTotalCost(volume, pricePerUnit);
-  return { volume, pricePerUnit, totalCost: isTotalCalculated ? null : totalCost };
+/** Blanks the calculated amount, provided that the other two give exactly its stored value. */
+function getTypedAmounts({
+  volume,
+  pricePerUnit,
+  totalCost,
+  calculatedAmount,
+}: FuelEntry): FuelAmounts {
+  const storedAmounts = {
+    volume,
+    pricePerUnit,
+    totalCost: totalCost === 0 && pricePerUnit === null ? null : totalCost,
+  };
+  if (calculatedAmount === null) return storedAmounts;
+  const typedAmounts = { ...storedAmounts, [calculatedAmount]: null };
+  return resolveFuelAmounts(typedAmounts)[calculatedAmount] === storedAmounts[calculatedAmount]
+    ? typedAmounts
+    : storedAmounts;
 }
 
 export function getFuelFormValues(

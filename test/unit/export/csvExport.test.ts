@@ -36,6 +36,7 @@ test('a fill-up row has the vehicle, the units and every field', () => {
   expect(exportRows('fuelEntries', { fuelEntries: [entry], photos })).toEqual([
     {
       Vehicle: 'Blue hatch',
+      Calculated: '',
       Date: '2026-10-24',
       Odometer: '42000',
       'Distance unit': 'mi',

@@ -6,10 +6,11 @@ import { useFormatter } from '@/src/hooks/useFormatter';
 
 import type { ImportPlan } from '../pipeline/planImport';
 
-type Props = { plan: ImportPlan; onOpenSkippedRows(): void };
+type Props = { plan: ImportPlan; outOfOrderCount: number; onOpenSkippedRows(): void };
 
 export function ImportNotices({
   plan: { vehicles, skippedRows },
+  outOfOrderCount,
   onOpenSkippedRows,
 }: Props): ReactElement {
   const formatter = useFormatter();
@@ -24,6 +25,13 @@ export function ImportNotices({
           tone="warning"
           message={`${formatter.formatCount(rejectedCount, 'row')} will be left out.`}
           action={{ label: 'See which and why', onPress: onOpenSkippedRows }}
+        />
+      )}
+      {outOfOrderCount > 0 && (
+        <Notice
+          icon="speedometer-outline"
+          tone="warning"
+          message={`Odometer out of order: ${formatter.formatCount(outOfOrderCount, 'reading')} would be lower than the one before. Check the vehicle and the dates.`}
         />
       )}
       {duplicateCount > 0 && (

@@ -25,6 +25,7 @@ export function LatestRecords({ vehicles }: Props): ReactElement[] {
               key={record.entry.id}
               record={record}
               units={vehicle}
+              showsYear
               interval={intervalsByEntryId.get(record.entry.id)}
             />
           ))}

@@ -77,6 +77,7 @@ export function TargetVehicleRow({
   const isOnlyVehicle = vehicleNumber === null;
   const hints: string[] = [];
   if (sourceName && sourceName !== vehicle.name) hints.push(`“${sourceName}” in the file`);
+  if (isNewVehicle && !sourceName) hints.push('Tap to change');
   if (!isOnlyVehicle) hints.push(formatter.formatCount(records.length, 'record'));
   if (!isOnlyVehicle && !isProvisional && averageEconomy !== null) {
     hints.push(formatter.formatEconomy(averageEconomy, vehicle));

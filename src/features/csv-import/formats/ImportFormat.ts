@@ -1,4 +1,5 @@
 import type { Vehicle } from '@/src/domain/entities';
+import type { FuelAmounts } from '@/src/domain/fuelAmounts';
 import type { ServiceType } from '@/src/domain/serviceTypes';
 import type { DistanceUnit } from '@/src/domain/units';
 
@@ -13,7 +14,13 @@ export type VehicleDetails = Partial<Omit<Vehicle, keyof SourceUnits | 'createdA
 
 /** What a row holds besides its date and numbers. Absent text is ''. */
 export type RowDetails =
-  | { kind: 'fuel'; fullTank: boolean; missedPrevious: boolean; note: string }
+  | {
+      kind: 'fuel';
+      fullTank: boolean;
+      missedPrevious: boolean;
+      calculatedAmount?: keyof FuelAmounts;
+      note: string;
+    }
   | { kind: 'service'; types: ServiceType[]; title: string; shop: string; notes: string }
   | { kind: 'odometer' }
   | { kind: 'skipped'; reason: string };

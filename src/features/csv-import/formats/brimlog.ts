@@ -1,3 +1,4 @@
+import { FUEL_AMOUNT_NAMES } from '@/src/domain/fuelAmounts';
 import { parseNumber } from '@/src/domain/numberParsing';
 import { buildServiceTitle, SERVICE_TYPES, type ServiceType } from '@/src/domain/serviceTypes';
 import { CSV_HEADERS } from '@/src/features/export/csvColumns';
@@ -70,6 +71,9 @@ function describeRow(table: CsvTable, row: CsvRow): RowDetails {
       fullTank: isFullTank(table.getText(row, KEYS.fullTank)),
       missedPrevious: isMarked(table.getText(row, KEYS.missedPrevious)),
       note: getStoredText(table, row, KEYS.note),
+      calculatedAmount: FUEL_AMOUNT_NAMES.find(
+        (name) => name === table.getText(row, KEYS.calculatedAmount),
+      ),
     };
   }
   if (!table.hasColumns(KEYS.cost)) return { kind: 'odometer' };

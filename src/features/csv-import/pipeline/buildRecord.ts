@@ -26,7 +26,7 @@ function deriveFuelAmounts(values: RowValues, hasExactValues: boolean): FuelAmou
 
 function buildFuelRecord(
   base: OdometerEntry,
-  { fullTank, missedPrevious, note }: Extract<RowDetails, { kind: 'fuel' }>,
+  { fullTank, missedPrevious, note, calculatedAmount }: Extract<RowDetails, { kind: 'fuel' }>,
   { volume, pricePerUnit, totalCost }: FuelAmounts,
 ): LogRecord | RowFailure {
   if (!volume) return { reason: 'The volume is missing.' };
@@ -36,6 +36,7 @@ function buildFuelRecord(
       volume,
       pricePerUnit,
       totalCost: totalCost ?? 0,
+      calculatedAmount: calculatedAmount ?? null,
       fullTank,
       missedPrevious,
       note: note || null,

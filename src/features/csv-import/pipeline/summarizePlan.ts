@@ -6,6 +6,7 @@ import {
 import type { VehicleRecords } from '@/src/domain/entities';
 import type { DateRange } from '@/src/domain/localDate';
 import { compareEntries, type LogRecord } from '@/src/domain/logRecords';
+import { countOutOfOrderReadings, getOdometerReadings } from '@/src/domain/odometer';
 
 import type { ImportPlan, VehiclePlan } from './planImport';
 
@@ -20,6 +21,8 @@ export type VehiclePlanSummary = VehiclePlan & {
 export type PlanSummary = EntryLists & {
   vehicles: VehiclePlanSummary[];
   recordCount: number;
+  /** How many more readings are out of order after the import than before it. */
+  outOfOrderCount: number;
   dateRange: DateRange | null;
 };
 
@@ -42,6 +45,17 @@ function calculatePlannedIntervals({ records, storedRecords }: VehiclePlan): Fue
   );
 }
 
+function countOutOfOrderRecords(records: readonly LogRecord[]): number {
+  const sortedRecords = [...records].sort((left, right) => compareEntries(left.entry, right.entry));
+  return countOutOfOrderReadings(getOdometerReadings(sortedRecords));
+}
+
+function countAddedConflicts({ records, storedRecords }: VehiclePlan): number {
+  return (
+    countOutOfOrderRecords([...storedRecords, ...records]) - countOutOfOrderRecords(storedRecords)
+  );
+}
+
 function summarizeVehicle(plan: VehiclePlan): VehiclePlanSummary {
   const intervals = calculatePlannedIntervals(plan);
   return {
@@ -59,6 +73,7 @@ export function summarizePlan({ vehicles }: ImportPlan): PlanSummary {
     ...splitRecordsByKind(records),
     vehicles: vehicles.map(summarizeVehicle),
     recordCount: records.length,
+    outOfOrderCount: vehicles.reduce((sum, vehicle) => sum + countAddedConflicts(vehicle), 0),
     dateRange: startDate && endDate ? { startDate, endDate } : null,
   };
 }

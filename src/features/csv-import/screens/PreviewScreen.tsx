@@ -39,7 +39,11 @@ export function PreviewScreen({
     >
       <View className="gap-3 bg-background px-4 pb-1 pt-4">
         <ImportSummaryCard sourceLabel={sourceLabel} summary={summary} questions={questions} />
-        <ImportNotices plan={plan} onOpenSkippedRows={onOpenSkippedRows} />
+        <ImportNotices
+          plan={plan}
+          outOfOrderCount={questionCount > 0 ? 0 : summary.outOfOrderCount}
+          onOpenSkippedRows={onOpenSkippedRows}
+        />
       </View>
       <FileQuestions session={session} onOpenColumns={onOpenColumns} />
       {summary.vehicles.length > 0 && <SectionHeading title="Import into" />}

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Badge } from '@/src/components/common/Badge';
 import { TextField } from '@/src/components/common/form/TextField';
-import type { FuelAmounts } from '@/src/domain/fuelAmounts';
+import { FUEL_AMOUNT_NAMES, type FuelAmounts } from '@/src/domain/fuelAmounts';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useIsNarrow } from '@/src/hooks/useIsNarrow';
 
@@ -50,7 +50,7 @@ export function AmountField({
       {...rowProps}
       control={control}
       name={name}
-      dependentNames={['volume', 'pricePerUnit', 'totalCost']}
+      dependentNames={[...FUEL_AMOUNT_NAMES]}
       inputMode="decimal"
       // With focus the calculated text is only a placeholder, so that typing replaces it.
       value={isCalculated && !isFocused ? resolvedText : typedText}

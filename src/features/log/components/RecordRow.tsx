@@ -11,7 +11,7 @@ import { getRecordCost, type LogRecord } from '@/src/domain/logRecords';
 import type { VehicleUnits } from '@/src/domain/units';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
-import { formatMonthDay } from '@/src/lib/dateFormatting';
+import { formatDate, formatMonthDay } from '@/src/lib/dateFormatting';
 import type { Formatter } from '@/src/lib/formatter';
 
 import { getRecordAppearance } from '../recordAppearance';
@@ -22,6 +22,8 @@ type Props = {
   /** The interval that this fill-up closes. */
   interval?: FuelInterval;
   photoCount?: number;
+  /** For a list without month headings. */
+  showsYear?: boolean;
   onPress?(record: LogRecord): void;
 };
 
@@ -42,7 +44,7 @@ function getRowTexts(
   const economy = isPartial ? 'Partial' : formatter.formatEconomy(interval?.economy ?? null, units);
   return {
     title: getRecordTitle(props, formatter),
-    subtitle: `${formatMonthDay(date)}${odometerText}`,
+    subtitle: `${props.showsYear ? formatDate(date) : formatMonthDay(date)}${odometerText}`,
     cost: record.kind === 'odometer' ? null : formatter.formatMoney(getRecordCost(record)),
     economy: record.kind === 'fuel' ? economy : null,
     warning: interval?.outlier ? `Check this ${getFuelWording(units.fuelUnit).entryNoun}` : null,
