@@ -4,11 +4,9 @@ const SOURCE_PATTERN = '\\.[jt]sx?$';
 const [transformer, babelOptions] = expoPreset.transform[SOURCE_PATTERN];
 const caller = { ...babelOptions.caller, engine: 'hermes' };
 
-/** Dependencies need neither NativeWind nor the worklets plugin, because Reanimated is mocked. */
 const DEPENDENCY_BABEL_OPTIONS = {
   caller,
-  configFile: false,
-  presets: [['babel-preset-expo', { reanimated: false }]],
+  configFile: require.resolve('./test/support/dependencyBabelConfig'),
 };
 
 /** As in Metro, the React Compiler runs on the project's own code only. */

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { UNDO_DURATION_MS } from '@/src/lib/toasts';
 
-import { renderVehicleHome } from '../support/appFlows';
+import { openSettingsRow, renderVehicleHome } from '../support/appFlows';
 import { writePhotoFiles } from '../support/backupFiles';
 import { createPhoto, createReminder, createServiceEntry } from '../support/factories';
 import { advanceTime, pressButton } from '../support/userActions';
@@ -63,4 +63,11 @@ test('restores the record on a second attempt when Undo fails', async () => {
   await pressButton('Undo');
   await pressButton('Try again');
   expect(await repository.getGarageRecords()).toMatchObject(RECORDS);
+});
+
+test('ends Undo when the backup import opens, so that its expiry cannot delete a restored file', async () => {
+  const { adapters } = await deleteService();
+  await pressButton('Back');
+  await openSettingsRow('Import a backup');
+  expect(await adapters.fileStore.listFileNames('photos')).toEqual([]);
 });
