@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const expoPreset = require('jest-expo/jest-preset');
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
@@ -36,5 +38,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
   // Each read of a global through Jest's sandbox is slow.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object'],
+  // Jest's default, except that two cores get two workers instead of one.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 60_000,
 };
