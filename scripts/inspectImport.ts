@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { roundQuantity, sumMoney } from '@/src/domain/decimal';
-import type { GarageRecords } from '@/src/domain/entities';
+import { createEmptyGarage } from '@/src/domain/entities';
 import { convertToLocalDate } from '@/src/domain/localDate';
 import { DISTANCE_UNITS, FUEL_UNITS } from '@/src/domain/units';
 import { normalizeWords } from '@/src/features/csv-import/parsing/cellText';
@@ -35,15 +35,6 @@ const ANSWER_OPTIONS: Record<keyof OpenQuestions, string> = {
   columns: '--column FIELD=HEADER',
 };
 const USAGE = `Usage: npm run -s inspect-import -- FILE [${Object.values(ANSWER_OPTIONS).join('] [')}]...`;
-
-const EMPTY_GARAGE: GarageRecords = {
-  vehicles: [],
-  fuelEntries: [],
-  serviceEntries: [],
-  odometerEntries: [],
-  reminders: [],
-  photos: [],
-};
 
 function parseChoice<Choice extends string>(
   name: string,
@@ -140,7 +131,7 @@ async function inspectImport(): Promise<void> {
   };
   const environment = { today: convertToLocalDate(new Date()), groupingSeparator: ',' };
   const source = readSource(document, answers, environment);
-  const plan = planImport(source, answers, EMPTY_GARAGE);
+  const plan = planImport(source, answers, createEmptyGarage());
 
   const questionLines = Object.entries(findOpenQuestions(source, plan, answers)).map(
     ([name, question]) => `${question} (${ANSWER_OPTIONS[name as keyof OpenQuestions]})`,

@@ -163,3 +163,14 @@ export type VehicleSummary = {
   photoId: string | null;
   reminders: Reminder[];
 };
+
+export function createEmptyGarage(): GarageRecords {
+  return {
+    vehicles: [],
+    fuelEntries: [],
+    serviceEntries: [],
+    odometerEntries: [],
+    reminders: [],
+    photos: [],
+  };
+}

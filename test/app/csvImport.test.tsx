@@ -29,7 +29,7 @@ async function getFuelEntries(repository) {
   return (await repository.getGarageRecords()).fuelEntries;
 }
 
-it('shows that it is reading before it parses the file', async () => {
+test('shows that it is reading before it parses the file', async () => {
   await openImportScreen(FUELLY_TEXT);
 
   await act(
@@ -40,7 +40,7 @@ it('shows that it is reading before it parses the file', async () => {
   await advanceTime();
 });
 
-it('previews the source, the period, the economy and the latest records', async () => {
+test('previews the source, the period, the economy and the latest records', async () => {
   await pickFile(FUELLY_TEXT);
 
   expect(screen.getByText('Fuelly export')).toBeOnTheScreen();
@@ -49,14 +49,14 @@ it('previews the source, the period, the economy and the latest records', async 
   expect(screen.getByText('$36.00')).toBeOnTheScreen();
 });
 
-it('points out readings that conflict with those of the chosen vehicle', async () => {
+test('points out readings that conflict with those of the chosen vehicle', async () => {
   const fuelEntries = [createFuelEntry({ date: '2024-05-01', odometer: 9000 })];
   await pickFile(FUELLY_TEXT.replaceAll('Pickup', 'Blue hatch'), { fuelEntries });
 
   expect(screen.getByText(/^Odometer out of order: 1 reading/)).toBeOnTheScreen();
 });
 
-it('imports into a new vehicle and shows it in the Garage', async () => {
+test('imports into a new vehicle and shows it in the Garage', async () => {
   const { repository } = await pickFile(FUELLY_TEXT);
 
   await pressButton('Import 2 records');
@@ -66,7 +66,7 @@ it('imports into a new vehicle and shows it in the Garage', async () => {
   expect(await getFuelEntries(repository)).toHaveLength(2);
 });
 
-it('lets the owner name the new vehicle', async () => {
+test('lets the owner name the new vehicle', async () => {
   const { repository } = await pickFile(FUELLY_TEXT);
 
   await pressButton('Vehicle, New: Pickup');
@@ -77,7 +77,7 @@ it('lets the owner name the new vehicle', async () => {
   expect(await repository.getVehicles()).toMatchObject([{ name: 'Work truck' }]);
 });
 
-it('converts to the units of the chosen vehicle', async () => {
+test('converts to the units of the chosen vehicle', async () => {
   const text = 'Date,Odometer (km),Litres\n2024-03-05,16093.44,37.854118';
   const { repository } = await pickFile(text, {});
 
@@ -91,7 +91,7 @@ it('converts to the units of the chosen vehicle', async () => {
   ]);
 });
 
-it('imports only after the units and the date order are answered', async () => {
+test('imports only after the units and the date order are answered', async () => {
   const { repository } = await pickFile('Date,Odometer,FuelConsumed,Cost\n03/04/2024,900,8,30');
   expect(screen.getByRole('button', { name: 'Answer 3 questions first' })).toBeDisabled();
 
@@ -106,7 +106,7 @@ it('imports only after the units and the date order are answered', async () => {
   });
 });
 
-it('reads an unmarked price as pence once the owner answers miles', async () => {
+test('reads an unmarked price as pence once the owner answers miles', async () => {
   await pickFile('Date,Odometer,Litres,Price per litre\n2024-03-05,42000,40,149.9');
 
   await pressControl('radio', 'mi');
@@ -114,7 +114,7 @@ it('reads an unmarked price as pence once the owner answers miles', async () => 
   expect(screen.getByText('$59.96')).toBeOnTheScreen();
 });
 
-it('asks about an ambiguous column before the preview', async () => {
+test('asks about an ambiguous column before the preview', async () => {
   await pickFile('Date,Odometer (mi),Gallons,Price\n2024-03-05,42000,10,3.5');
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 
@@ -125,7 +125,7 @@ it('asks about an ambiguous column before the preview', async () => {
   expect(screen.getByText('$35.00')).toBeOnTheScreen();
 });
 
-it('lets the owner change a matched column', async () => {
+test('lets the owner change a matched column', async () => {
   await pickFile('Date,Odometer (mi),Gallons,Cost,Card\n2024-03-05,42000,10,35,33');
 
   await pressButton('Columns, 4 of 5 matched');
@@ -136,7 +136,7 @@ it('lets the owner change a matched column', async () => {
   expect(screen.getByText('$33.00')).toBeOnTheScreen();
 });
 
-it('lists a row that is left out with its line and reason', async () => {
+test('lists a row that is left out with its line and reason', async () => {
   await pickFile(`${FUELLY_TEXT}\nPickup,0,0,9,3.4,2024-02-01`);
 
   await pressButton('1 row will be left out. See which and why');
@@ -145,7 +145,7 @@ it('lists a row that is left out with its line and reason', async () => {
   expect(screen.getByText('The odometer is missing.')).toBeOnTheScreen();
 });
 
-it('offers nothing to import when every record is stored', async () => {
+test('offers nothing to import when every record is stored', async () => {
   const fuelEntries = [
     createFuelEntry({ date: '2024-03-05' }),
     createFuelEntry({ date: '2024-04-15', odometer: 42300, totalCost: 36 }),
@@ -156,7 +156,7 @@ it('offers nothing to import when every record is stored', async () => {
   expect(screen.getByRole('button', { name: 'Nothing new to import' })).toBeDisabled();
 });
 
-it('imports once on a double tap', async () => {
+test('imports once on a double tap', async () => {
   const { repository } = await pickFile(FUELLY_TEXT);
   const button = screen.getByRole('button', { name: 'Import 2 records' });
 
@@ -169,7 +169,7 @@ it('imports once on a double tap', async () => {
   expect(await getFuelEntries(repository)).toHaveLength(2);
 });
 
-it('stores nothing when the import is canceled', async () => {
+test('stores nothing when the import is canceled', async () => {
   const { repository } = await pickFile(FUELLY_TEXT);
 
   await act(
@@ -181,7 +181,7 @@ it('stores nothing when the import is canceled', async () => {
   expect(await repository.getVehicles()).toEqual([]);
 });
 
-it('stores nothing and keeps the preview when a write fails', async () => {
+test('stores nothing and keeps the preview when a write fails', async () => {
   const { repository, adapters } = await pickFile(FUELLY_TEXT);
   adapters.sqlConnection.failNextWrite(1);
 
@@ -192,14 +192,14 @@ it('stores nothing and keeps the preview when a write fails', async () => {
   expect(await repository.getVehicles()).toEqual([]);
 });
 
-it('says how to save a file in another encoding', async () => {
+test('says how to save a file in another encoding', async () => {
   await pickFile(Buffer.from('Date,Kilométrage', 'latin1'));
 
   expect(screen.getByText(/This file is not UTF-8 text/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Choose another file' })).toBeEnabled();
 });
 
-it('deletes the picked copy of the file', async () => {
+test('deletes the picked copy of the file', async () => {
   const { adapters, uri } = await pickFile(FUELLY_TEXT);
 
   expect(adapters.fileStore.files.has(uri)).toBe(false);

@@ -21,7 +21,7 @@ describe('Fuelio', () => {
   const FIRST_TANK_ROW = '03.04.2024,1000,10,2,60,Leeds,1,1,6';
   const SECOND_TANK_ROW = '05.04.2024,1200,30,1,45,,0,2,1.5';
 
-  it('reads the vehicle', async () => {
+  test('reads the vehicle', async () => {
     const { vehicle } = await previewImport(buildFuelioLines({ logRows: [FIRST_TANK_ROW] }));
     expect(vehicle).toMatchObject({
       name: 'Wagon',
@@ -34,7 +34,7 @@ describe('Fuelio', () => {
     });
   });
 
-  it('reads a fill-up without a question', async () => {
+  test('reads a fill-up without a question', async () => {
     const preview = await previewImport(buildFuelioLines({ logRows: [FIRST_TANK_ROW] }));
     expect(preview.questions).toEqual({});
     expect(preview.fuelEntries).toMatchObject([
@@ -49,13 +49,13 @@ describe('Fuelio', () => {
     ]);
   });
 
-  it('converts UK gallons to litres', async () => {
+  test('converts UK gallons to litres', async () => {
     const lines = buildFuelioLines({ fuelUnit: 2, logRows: [FIRST_TANK_ROW] });
     const { fuelEntries } = await previewImport(lines);
     expect(fuelEntries).toMatchObject([{ volume: 45.4609, pricePerUnit: 1.319815, totalCost: 60 }]);
   });
 
-  it.each([
+  test.each([
     [0, 10],
     [4, 30],
   ])('with FuelUnit %i imports only the tank with the volume %i', async (fuelUnit, volume) => {
@@ -66,7 +66,7 @@ describe('Fuelio', () => {
     expect(preview.skippedRows).toHaveLength(1);
   });
 
-  it('reads the volume under a header that is only its unit', async () => {
+  test('reads the volume under a header that is only its unit', async () => {
     const preview = await previewImport([
       '## Log',
       'Data,Odo (km),kWh,Full',
@@ -78,7 +78,7 @@ describe('Fuelio', () => {
     });
   });
 
-  it('maps a translated category by its id and keeps its name', async () => {
+  test('maps a translated category by its id and keeps its name', async () => {
     const { serviceEntries } = await previewImport(
       buildFuelioLines({ costRows: ['D1,20.04.2024,0,7,,12,0,0'] }),
     );
@@ -87,7 +87,7 @@ describe('Fuelio', () => {
     ]);
   });
 
-  it('leaves out income, templates and reminders', async () => {
+  test('leaves out income, templates and reminders', async () => {
     const costRows = [
       'A,20.04.2024,0,1,,9,0,1',
       'B,20.04.2024,0,1,,9,1,0',
@@ -101,7 +101,7 @@ describe('Fuelio', () => {
     ]);
   });
 
-  it('imports each vehicle of a ZIP backup', async () => {
+  test('imports each vehicle of a ZIP backup', async () => {
     const archive = await createZipArchive({
       'vehicle-1.csv': buildFuelioLines({ logRows: [FIRST_TANK_ROW] }).join('\n'),
       'vehicle-2.csv': buildFuelioLines({ name: 'Van', logRows: [FIRST_TANK_ROW] }).join('\n'),
@@ -119,18 +119,18 @@ describe('Fuelly', () => {
     'Grey,Kia Ceed,900,0,30,0,2024-02-01,0,0',
   ];
 
-  it('multiplies the unit price, and takes the units from the headers', async () => {
+  test('multiplies the unit price, and takes the units from the headers', async () => {
     const { vehicle, fuelEntries } = await previewImport(FUEL_UP_LINES);
     expect(vehicle).toMatchObject(METRIC_UNITS);
     expect(fuelEntries[0]).toMatchObject({ odometer: 5400, totalCost: 39.98, fullTank: false });
   });
 
-  it('imports each car name as a vehicle', async () => {
+  test('imports each car name as a vehicle', async () => {
     const { vehicles } = await previewImport(FUEL_UP_LINES);
     expect(vehicles.map(({ vehicle }) => vehicle.name)).toEqual(['Red', 'Grey']);
   });
 
-  it('reads services and leaves out the purchase', async () => {
+  test('reads services and leaves out the purchase', async () => {
     const preview = await previewImport([
       'car_name, odometer, price, service_date, service_type, sub_service_types',
       'Red,5000,70,2024-02-10,service,"engine_oil,tire_rotation"',
@@ -142,7 +142,7 @@ describe('Fuelly', () => {
     expect(preview.skippedRows).toEqual([[3, 'Purchases and sales are not imported.']]);
   });
 
-  it('asks only for the distance unit of the iOS export', async () => {
+  test('asks only for the distance unit of the iOS export', async () => {
     const { questions } = await previewImport([
       'Type,Date,Odometer,Filled Up,Liters,Total Cost',
       'Gas,2024-02-10,5400,Full,25,$40.00',
@@ -150,7 +150,7 @@ describe('Fuelly', () => {
     expect(Object.keys(questions)).toEqual(['distanceUnit']);
   });
 
-  it('reads both kinds of row from the iOS export', async () => {
+  test('reads both kinds of row from the iOS export', async () => {
     const preview = await previewImport(
       [
         'Type,Date,Vehicle,Odometer,Filled Up,Cost/Gallon,Gallons,Total Cost,Total Cost,Services',
@@ -171,7 +171,7 @@ describe('Drivvo', () => {
   const FUEL_HEADER =
     '"Odômetro (km)","Data","Combustível","Preço / L","Valor total","Volume","Completou","Segundo","Preço / L","Valor total","Volume","Completou" 2,"Posto de combustível","Observação"';
 
-  it('reads a translated export without a question', async () => {
+  test('reads a translated export without a question', async () => {
     const preview = await previewImport([
       '##Refuelling',
       FUEL_HEADER,
@@ -191,7 +191,7 @@ describe('Drivvo', () => {
     });
   });
 
-  it('learns the word for "no" from the unused second fuel', async () => {
+  test('learns the word for "no" from the unused second fuel', async () => {
     const { fuelEntries } = await previewImport([
       '##Refuelling',
       FUEL_HEADER,
@@ -201,7 +201,7 @@ describe('Drivvo', () => {
     expect(fuelEntries.map((entry) => entry.fullTank)).toEqual([false, true]);
   });
 
-  it('reports gas, a second fuel and other sections', async () => {
+  test('reports gas, a second fuel and other sections', async () => {
     const { skippedRows } = await previewImport([
       '##Refuelling',
       FUEL_HEADER,
@@ -218,7 +218,7 @@ describe('Drivvo', () => {
     ]);
   });
 
-  it('reads the web layout and asks for its fuel unit', async () => {
+  test('reads the web layout and asks for its fuel unit', async () => {
     const preview = await previewImport(
       [
         '#Refueling',
@@ -244,7 +244,7 @@ describe('Spritmonitor', () => {
     '01.02.2024;1000,00;;40,00;68,00;"EUR";3;1;""',
   ];
 
-  it('reads day-first dates and the fill-up types, without AdBlue', async () => {
+  test('reads day-first dates and the fill-up types, without AdBlue', async () => {
     const preview = await previewImport(FUELING_LINES, METRIC_UNITS);
     expect(preview.questions).toEqual({});
     expect(preview.fuelEntries).toMatchObject([
@@ -254,12 +254,12 @@ describe('Spritmonitor', () => {
     ]);
   });
 
-  it('names a foreign currency in the note', async () => {
+  test('names a foreign currency in the note', async () => {
     const { fuelEntries } = await previewImport(FUELING_LINES, METRIC_UNITS);
     expect(fuelEntries.map((entry) => entry.note)).toEqual([null, null, 'Paid in CHF']);
   });
 
-  it('reads the costs file without the purchase', async () => {
+  test('reads the costs file without the purchase', async () => {
     const { serviceEntries } = await previewImport([
       'Date;Odometer;Cost type;Total price;Currency;Note',
       '03.02.2024;;Parking tax;4,50;"EUR";"Airport"',
@@ -270,7 +270,7 @@ describe('Spritmonitor', () => {
 });
 
 describe('Road Trip', () => {
-  it.each([
+  test.each([
     ['FUEL RECORDS', 'MAINTENANCE RECORDS', 'ROAD TRIPS', 'VEHICLE'],
     ['Kraftstoff', 'Wartung', 'Touren', 'Automobil'],
   ])('reads the sections from %s on', async (fuelTitle, serviceTitle, tripTitle, vehicleTitle) => {
@@ -309,7 +309,7 @@ describe('Road Trip', () => {
 });
 
 describe('LubeLogger', () => {
-  it.each([
+  test.each([
     [
       'fuelEntries',
       'Date,Odometer,FuelConsumed,Cost,IsFillToFull\n5/18/2024,900,8.5,30,False',

@@ -15,7 +15,7 @@ function inspectImport(text, options) {
 
 const TEXT = 'Date,Odometer,Gallons,Price\n03/04/2024,42000,10,35\n04/04/2024,42300,10,36.5';
 
-it('prints the totals and the economy as one JSON object', () => {
+test('prints the totals and the economy as one JSON object', () => {
   const options = ['--distance-unit', 'mi', '--date-order', 'mdy', '--column', 'totalCost=price'];
   expect(JSON.parse(inspectImport(TEXT, options).stdout)).toEqual({
     format: 'spreadsheet',
@@ -32,7 +32,7 @@ it('prints the totals and the economy as one JSON object', () => {
   });
 });
 
-it('prints an open question to both redirected streams and exits with 1', () => {
+test('prints an open question to both redirected streams and exits with 1', () => {
   const question = expect.stringContaining('Is “Price” the total cost or the unit price?');
   expect(inspectImport(TEXT, [])).toMatchObject({ status: 1, stdout: question, stderr: question });
 });

@@ -8,12 +8,12 @@ import {
 import { TODAY } from '../../support/factories';
 
 describe('parseCsvRows', () => {
-  it('numbers rows by their first line, across blank lines and multi-line cells', () => {
+  test('numbers rows by their first line, across blank lines and multi-line cells', () => {
     const rows = parseCsvRows('a,b\r\n\r\n1,"x\ny"\r,\n2,z');
     expect(rows.map((row) => row.lineNumber)).toEqual([1, 3, 6]);
   });
 
-  it.each([
+  test.each([
     ['text after a closing quote', '"Full" 2,"b"', ['Full 2', 'b']],
     ['a space before an opening quote', 'a, "1,200"', ['a', '1,200']],
     ['backslash escapes', '1;"the \\"A\\" service"', ['1', 'the "A" service']],
@@ -22,13 +22,13 @@ describe('parseCsvRows', () => {
     expect(parseCsvRows(text)[0].cells).toEqual(expectedCells);
   });
 
-  it('names the line of a quote that would merge rows', () => {
+  test('names the line of a quote that would merge rows', () => {
     expect(() => parseCsvRows('a,b\n1,"x\n2,y\n3,z')).toThrow('Line 2 has a quotation mark');
   });
 });
 
 describe('parseDate', () => {
-  it.each([
+  test.each([
     '2024-03-05',
     '2024-3-5 7:05',
     '2024-03-05T23:30:00-08:00',
@@ -51,20 +51,20 @@ describe('parseDate', () => {
     expect(parseDate(text, 'dmy', TODAY)).toBe('2024-03-05');
   });
 
-  it.each(['2023-02-29', '31/04/2024', '05/03/204', 'March 2024', '5/3', 'Total'])(
+  test.each(['2023-02-29', '31/04/2024', '05/03/204', 'March 2024', '5/3', 'Total'])(
     'rejects %s',
     (text) => {
       expect(parseDate(text, 'dmy', TODAY)).toBeNull();
     },
   );
 
-  it('puts a two-digit year after this one in the last century', () => {
+  test('puts a two-digit year after this one in the last century', () => {
     expect(parseDate('5/3/98', 'dmy', TODAY)).toBe('1998-03-05');
   });
 });
 
 describe('findDateOrders', () => {
-  it.each([
+  test.each([
     [['03/04/2024', '25/04/2024'], ['dmy']],
     [['03/04/2024', '04/25/2024'], ['mdy']],
     [
@@ -84,11 +84,11 @@ describe('findDateOrders', () => {
     expect(findDateOrders(values, TODAY).orders).toEqual(expectedOrders);
   });
 
-  it('follows a declared pattern', () => {
+  test('follows a declared pattern', () => {
     expect(findDateOrders(['03.04.2024'], TODAY, 'dd.MM.yyyy').orders).toEqual(['dmy']);
   });
 
-  it('ignores a declared pattern that the values do not follow', () => {
+  test('ignores a declared pattern that the values do not follow', () => {
     expect(findDateOrders(['3/4/2024'], TODAY, 'dd.MM.yyyy').orders).toEqual(['dmy', 'mdy']);
   });
 });
@@ -99,7 +99,7 @@ describe('number columns', () => {
     return values.map((value) => parseCell(value));
   }
 
-  it.each([
+  test.each([
     [['1,234', '56,5'], 'money', [1.234, 56.5]],
     [['1,234', '56.5'], 'money', [1234, 56.5]],
     [['30.500', '31200'], 'distance', [30500, 31200]],
@@ -108,7 +108,7 @@ describe('number columns', () => {
     expect(parseColumn(values, kind)).toEqual(expectedNumbers);
   });
 
-  it.each([
+  test.each([
     '$1,234.50',
     '1.234,50 €',
     '1\u00a0234,5 Kč',
@@ -119,11 +119,11 @@ describe('number columns', () => {
     expect(parseColumn([text], 'money')).toEqual([1234.5]);
   });
 
-  it.each(['42k', '12 or 13', '1.2.3', '#REF!'])('rejects %s', (text) => {
+  test.each(['42k', '12 or 13', '1.2.3', '#REF!'])('rejects %s', (text) => {
     expect(parseColumn([text], 'distance')).toEqual([NaN]);
   });
 
-  it.each(['', '-', '$ -', 'n/a'])('reads "%s" as absent', (text) => {
+  test.each(['', '-', '$ -', 'n/a'])('reads "%s" as absent', (text) => {
     expect(parseColumn([text], 'money')).toEqual([null]);
   });
 });

@@ -6,7 +6,7 @@ const STORED_ROW = '2024-03-05,42000,10,35';
 const STORED_RECORDS = { fuelEntries: [createFuelEntry({ date: '2024-03-05' })] };
 
 describe('duplicates', () => {
-  it('matches each stored record once', async () => {
+  test('matches each stored record once', async () => {
     const preview = await previewImport([HEADER, STORED_ROW, STORED_ROW], US_UNITS, STORED_RECORDS);
     expect(preview).toMatchObject({
       recordCount: 1,
@@ -14,18 +14,18 @@ describe('duplicates', () => {
     });
   });
 
-  it('keeps equal rows of one file', async () => {
+  test('keeps equal rows of one file', async () => {
     expect((await previewImport([HEADER, STORED_ROW, STORED_ROW], US_UNITS)).recordCount).toBe(2);
   });
 });
 
 describe('the target vehicle', () => {
-  it('is the one that already holds the history', async () => {
+  test('is the one that already holds the history', async () => {
     const { vehicle } = await previewImport([HEADER, STORED_ROW], US_UNITS, STORED_RECORDS);
     expect(vehicle.id).toBe(VEHICLE_ID);
   });
 
-  it('is new for an unrelated history', async () => {
+  test('is new for an unrelated history', async () => {
     const { vehicles } = await previewImport(
       [HEADER, '2020-01-15,900,8,20'],
       US_UNITS,
@@ -37,7 +37,7 @@ describe('the target vehicle', () => {
   const METRIC_TEXT =
     'Vehicle,Date,Odometer (km),Litres,Cost\nBLUE HATCH,2024-04-05,16093.44,37.854118,35';
 
-  it('is the one with the same name, and gets converted records', async () => {
+  test('is the one with the same name, and gets converted records', async () => {
     const preview = await previewImport(METRIC_TEXT, {}, STORED_RECORDS);
     expect(preview).toMatchObject({
       vehicle: { id: VEHICLE_ID },
@@ -45,7 +45,7 @@ describe('the target vehicle', () => {
     });
   });
 
-  it('is never an electric vehicle for liquid fuel', async () => {
+  test('is never an electric vehicle for liquid fuel', async () => {
     const { vehicles } = await previewImport(
       METRIC_TEXT,
       {},
@@ -55,13 +55,13 @@ describe('the target vehicle', () => {
   });
 });
 
-it('calculates economy from the stored fill-up before the new one', async () => {
+test('calculates economy from the stored fill-up before the new one', async () => {
   const lines = [HEADER, STORED_ROW, '2024-03-15,42300,10,36'];
   const { vehicles } = await previewImport(lines, US_UNITS, STORED_RECORDS);
   expect(vehicles[0].averageEconomy).toBe(30);
 });
 
-it('orders fill-ups with one date and odometer from the older end of the file', async () => {
+test('orders fill-ups with one date and odometer from the older end of the file', async () => {
   const lines = [HEADER, '2024-03-15,42300,1,3', '2024-03-15,42300,9,30', STORED_ROW];
   const { fuelEntries } = await previewImport(lines, US_UNITS);
   expect(fuelEntries.map((entry) => entry.volume)).toEqual([10, 9, 1]);

@@ -9,7 +9,7 @@ import { createZipArchive } from '../../support/zipArchives';
 
 const TEXT = 'Date,Odometer,Litres,Café\n2024-03-05,42000,40,x';
 
-it.each([
+test.each([
   ['Latin-1 text', () => Buffer.from(TEXT, 'latin1'), 'CSV UTF-8'],
   ['UTF-16 text', () => Buffer.from(`\uFEFF${TEXT}`, 'utf16le'), 'CSV UTF-8'],
   ['an Excel workbook', () => createZipArchive({ 'xl/workbook.xml': '<a/>' }), 'CSV UTF-8'],
@@ -28,14 +28,14 @@ it.each([
   await expect(previewImport(await createContent())).rejects.toThrow(expectedMessage);
 });
 
-it('refuses an oversized file without reading it', async () => {
+test('refuses an oversized file without reading it', async () => {
   const readBytes = jest.fn(async (_, length) => new Uint8Array(length));
   const source = { size: IMPORT_LIMITS.textBytes + 1, readBytes };
   await expect(readCsvFiles(source)).rejects.toThrow('50 MB');
   expect(readBytes).not.toHaveBeenCalledWith(0, source.size);
 });
 
-it('gives a preview or a message for arbitrary text', async () => {
+test('gives a preview or a message for arbitrary text', async () => {
   const opening = fc.constantFrom(
     '',
     'Date,Odometer,Litres,Price,Total,Full,Service,Vehicle',

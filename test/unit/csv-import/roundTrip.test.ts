@@ -43,7 +43,7 @@ function serializeGarage({ vehicles, fuelEntries, serviceEntries, odometerEntrie
 
 const nonEmptyGarage = garageArbitrary.filter(({ records }) => records.vehicles.length > 0);
 
-it('imports the CSV export of any garage back to the same vehicles and entries', async () => {
+test('imports the CSV export of any garage back to the same vehicles and entries', async () => {
   await fc.assert(
     fc.asyncProperty(nonEmptyGarage, async ({ records, settings }) => {
       const source = await openTestRepository(records);
@@ -62,7 +62,7 @@ it('imports the CSV export of any garage back to the same vehicles and entries',
   );
 });
 
-it('adds nothing to the garage that the export came from', async () => {
+test('adds nothing to the garage that the export came from', async () => {
   await fc.assert(
     fc.asyncProperty(nonEmptyGarage, async ({ records, settings }) => {
       const preview = await previewImport(await exportArchive(records, settings), {}, records);
@@ -73,14 +73,14 @@ it('adds nothing to the garage that the export came from', async () => {
   );
 });
 
-it('reads a single exported file, with its escaped formula', async () => {
+test('reads a single exported file, with its escaped formula', async () => {
   const note = '=1+1, "café"\nsecond line';
   const records = createGarageRecords({ fuelEntries: [createFuelEntry({ odometer: 0, note })] });
   const preview = await previewImport(buildCsv('fuelEntries', records, SETTINGS));
   expect(preview).toMatchObject({ format: 'brimlog', fuelEntries: [{ odometer: 0, note }] });
 });
 
-it.each([
+test.each([
   ['serviceEntries', createServiceEntry()],
   ['odometerEntries', createOdometerEntry()],
 ])('asks nothing about a single exported file of %s', async (kind, entry) => {

@@ -8,7 +8,7 @@ const EXPECTED_ENTRIES = [
 ];
 
 describe('column matching', () => {
-  it.each([
+  test.each([
     'Date,Mileage,Gallons,Price,Cost',
     'Fill date,Odo,Gal.,$/gal,Amount',
     'When,Total miles,Gallons filled,Cost per gallon,Total $',
@@ -31,7 +31,7 @@ describe('column matching', () => {
     expect(preview.fuelEntries).toMatchObject(EXPECTED_ENTRIES);
   });
 
-  it.each([
+  test.each([
     [
       'Date,Odometer,Gallons,Price\n2024-03-05,42000,10,3.5',
       'Is “Price” the total cost or the unit price?',
@@ -46,34 +46,34 @@ describe('column matching', () => {
     expect((await previewImport(text)).questions).toEqual({ columns: expectedQuestion });
   });
 
-  it('reads a file without headers once its columns are chosen', async () => {
+  test('reads a file without headers once its columns are chosen', async () => {
     const columns = { odometer: 1, volume: 2, totalCost: 4 };
     const { fuelEntries } = await previewImport(ROWS, { ...METRIC_UNITS, columns });
     expect(fuelEntries).toMatchObject(EXPECTED_ENTRIES);
   });
 
-  it('asks for the volume before it reads unnamed costs as services', async () => {
+  test('asks for the volume before it reads unnamed costs as services', async () => {
     const { questions } = await previewImport(
       'Date,Odometer,Consumption,Cost\n2024-03-05,42000,35,60',
     );
     expect(questions).toEqual({ columns: 'Which column holds the volume?' });
   });
 
-  it('does not read names under "Filled by" as the full-tank flag', async () => {
+  test('does not read names under "Filled by" as the full-tank flag', async () => {
     const { fuelEntries } = await previewImport(
       'Date,Odometer,Litres,Filled by\n2024-03-05,42000,35,Ann',
     );
     expect(fuelEntries).toMatchObject([{ fullTank: true }]);
   });
 
-  it('does not read a vehicle name with three numbers as a date', async () => {
+  test('does not read a vehicle name with three numbers as a date', async () => {
     const { vehicle } = await previewImport(
       'Car,Date,Odometer,Litres\n2015 Golf 1.4,2024-03-05,42000,35',
     );
     expect(vehicle.name).toBe('2015 Golf 1.4');
   });
 
-  it.each(['Bike', 'Model', 'Registration', 'Vehicle number'])(
+  test.each(['Bike', 'Model', 'Registration', 'Vehicle number'])(
     'imports each value under %s as a vehicle',
     async (header) => {
       const { vehicles } = await previewImport([
@@ -87,7 +87,7 @@ describe('column matching', () => {
 });
 
 describe('the same data saved another way', () => {
-  it.each([
+  test.each([
     ['tabs', CLEAN_TEXT.replaceAll(',', '\t')],
     ['semicolons and decimal commas', CLEAN_TEXT.replaceAll(',', ';').replaceAll('.', ',')],
     ['currency signs', CLEAN_TEXT.replace(/,(60\.\d+)/g, ',€ $1')],
@@ -104,11 +104,11 @@ describe('the same data saved another way', () => {
 });
 
 describe('units and date order', () => {
-  it('asks only for the unit that no header names', async () => {
+  test('asks only for the unit that no header names', async () => {
     expect(Object.keys((await previewImport(CLEAN_TEXT)).questions)).toEqual(['distanceUnit']);
   });
 
-  it('converts a row whose cell names another unit', async () => {
+  test('converts a row whose cell names another unit', async () => {
     const lines = [
       'Date,Odometer,Fuel',
       '2024-03-05,100,10',
@@ -121,13 +121,13 @@ describe('units and date order', () => {
 
   const AMBIGUOUS_TEXT = 'Date,Odometer (km),Litres\n03/04/2024,42000,40';
 
-  it('asks whether 03/04 is March or April', async () => {
+  test('asks whether 03/04 is March or April', async () => {
     expect((await previewImport(AMBIGUOUS_TEXT)).questions).toEqual({
       dateOrder: 'Does the date 03/04/2024 start with the day or the month?',
     });
   });
 
-  it('applies the answered date order', async () => {
+  test('applies the answered date order', async () => {
     const { fuelEntries } = await previewImport(AMBIGUOUS_TEXT, { dateOrder: 'mdy' });
     expect(fuelEntries).toMatchObject([{ date: '2024-03-04' }]);
   });

@@ -1,6 +1,6 @@
 import { METRIC_UNITS, previewImport } from './previewImport';
 
-it('tells services from fill-ups in one table', async () => {
+test('tells services from fill-ups in one table', async () => {
   const preview = await previewImport([
     'Date,Odometer,Type,Gallons,Cost,Notes',
     '2024-03-05,42000,Fuel,10,35,',
@@ -12,7 +12,7 @@ it('tells services from fill-ups in one table', async () => {
   });
 });
 
-it('reads a row without fuel as a service when its note names one', async () => {
+test('reads a row without fuel as a service when its note names one', async () => {
   const { serviceEntries } = await previewImport([
     'Date,Odometer,Gallons,Cost,Notes',
     '2024-03-05,42000,10,35,',
@@ -21,7 +21,7 @@ it('reads a row without fuel as a service when its note names one', async () => 
   expect(serviceEntries).toMatchObject([{ types: ['oil'], title: 'Oil change', cost: 45 }]);
 });
 
-it.each([
+test.each([
   ['Oil change', 'serviceEntries'],
   ['Diesel oil', 'fuelEntries'],
 ])('adds a quantity in the category %s to %s', async (category, listName) => {
@@ -32,14 +32,14 @@ it.each([
   expect(preview[listName]).toHaveLength(1);
 });
 
-it('leaves out AdBlue', async () => {
+test('leaves out AdBlue', async () => {
   const { skippedRows } = await previewImport(
     'Date,Odometer,Type,Litres\n2024-03-05,42000,AdBlue,10',
   );
   expect(skippedRows).toEqual([[2, 'Fuel for a second tank is not imported.']]);
 });
 
-it.each([
+test.each([
   ['Service,Price', '90'],
   ['Notes,Cost', '90'],
   ['Item,Qty,Cost', '1,90'],
@@ -51,7 +51,7 @@ it.each([
   expect(serviceEntries).toMatchObject([{ title: 'Spark plugs', cost: 90 }]);
 });
 
-it('reads a column of service costs, also beside a fill-up', async () => {
+test('reads a column of service costs, also beside a fill-up', async () => {
   const preview = await previewImport([
     'Date,Odometer,Gallons,Fuel cost,Maintenance,Maintenance cost',
     '2024-03-05,42000,10,35,Wash,8',
@@ -66,19 +66,19 @@ it('reads a column of service costs, also beside a fill-up', async () => {
   });
 });
 
-it('leaves out the vehicles after the first 100', async () => {
+test('leaves out the vehicles after the first 100', async () => {
   const rows = Array.from({ length: 101 }, (_, index) => `Van ${index},2024-03-05,42000,35`);
   const { skippedRows } = await previewImport(['Vehicle,Date,Odometer,Litres', ...rows]);
   expect(skippedRows).toEqual([[102, 'The file is over the limit of 100 vehicles.']]);
 });
 
-it('keeps the whole of a long title in the notes', async () => {
+test('keeps the whole of a long title in the notes', async () => {
   const title = 'Replaced the thermostat, '.repeat(4).trim();
   const { serviceEntries } = await previewImport(`Date,Work done,Cost\n2024-03-05,"${title}",90`);
   expect(serviceEntries).toMatchObject([{ title: `${title.slice(0, 59)}…`, notes: title }]);
 });
 
-it.each([
+test.each([
   ['Total,,80,120', 'The date “Total” could not be read.'],
   ['2024-03-09,,40,60', 'The odometer is missing.'],
   ['2024-03-09,42500,,60', 'The volume is missing.'],
@@ -98,7 +98,7 @@ it.each([
 
 const GAP_ROWS = ['2024-03-01,1000,40', '2024-03-10,,40', '2024-03-20,2000,40'];
 
-it.each([
+test.each([
   ['oldest', GAP_ROWS],
   ['newest', [...GAP_ROWS].reverse()],
 ])('flags the fill-up after one that is left out, %s first', async (_, rows) => {

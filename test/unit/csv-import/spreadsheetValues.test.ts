@@ -16,7 +16,7 @@ function buildLines(valuesByHeader) {
   return [Object.keys(columns), ...rows].map((cells) => cells.join(','));
 }
 
-it.each([
+test.each([
   ['a unit price under "Cost"', { Litres: VOLUMES, Cost: PRICES, Amount: TOTALS }],
   ['a total under an unknown header', { Litres: VOLUMES, Price: PRICES, Sale: TOTALS }],
   ['money under "Amount"', { 'Price/L': PRICES, Amount: TOTALS.map((total) => `$${total}`) }],
@@ -34,7 +34,7 @@ it.each([
   expect(fuelEntries).toMatchObject(EXPECTED_ENTRIES);
 });
 
-it.each([
+test.each([
   ['mi', 1.5],
   ['km', 150],
 ])(
@@ -46,33 +46,33 @@ it.each([
   },
 );
 
-it('prefers the cost of each row to a running total', async () => {
+test('prefers the cost of each row to a running total', async () => {
   const lines = buildLines({ Litres: VOLUMES, Cost: TOTALS, 'Total cost': RUNNING_TOTALS });
   expect((await previewImport(lines)).fuelEntries).toMatchObject(EXPECTED_ENTRIES);
 });
 
-it('asks when the only total is a running total', async () => {
+test('asks when the only total is a running total', async () => {
   const lines = buildLines({ Litres: VOLUMES, Price: TOTALS, Total: RUNNING_TOTALS });
   expect((await previewImport(lines)).questions).toEqual({
     columns: 'Which column holds the total cost?',
   });
 });
 
-it('asks when "Odometer" holds trip distances', async () => {
+test('asks when "Odometer" holds trip distances', async () => {
   const lines = buildLines({ Reading: [], Odometer: [500, 600, 550, 650, 590], Litres: VOLUMES });
   expect((await previewImport(lines)).questions).toEqual({
     columns: 'Which column holds the odometer?',
   });
 });
 
-it("asks about unknown amounts beside LubeLogger's headers", async () => {
+test("asks about unknown amounts beside LubeLogger's headers", async () => {
   const { questions } = await previewImport(
     'Date,Odometer,Description,Tanked,Cost\n2024-03-05,42000,Shell,40.5,60',
   );
   expect(questions).toEqual({ columns: 'Which column holds the volume?' });
 });
 
-it('matches columns without the unused rows of a template', async () => {
+test('matches columns without the unused rows of a template', async () => {
   const lines = [...buildLines({ Litres: VOLUMES, Cost: TOTALS }), ...Array(20).fill(',0,0,0')];
   expect((await previewImport(lines)).fuelEntries).toMatchObject(EXPECTED_ENTRIES);
 });

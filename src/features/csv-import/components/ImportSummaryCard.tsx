@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,22 +6,13 @@ import { Card } from '@/src/components/common/Card';
 import { IconTile } from '@/src/components/common/IconTile';
 import { Metric } from '@/src/components/common/Metric';
 import { getFuelWording } from '@/src/constants/wording';
-import { type DateRange, parseLocalDate } from '@/src/domain/localDate';
 import { useFormatter } from '@/src/hooks/useFormatter';
+import { formatMonthRange } from '@/src/lib/dateFormatting';
 
-import { joinTexts } from '../parsing/cellText';
 import type { OpenQuestions } from '../pipeline/questions';
 import type { PlanSummary } from '../pipeline/summarizePlan';
 
 type Props = { sourceLabel: string; summary: PlanSummary; questions: OpenQuestions };
-
-/** "Mar 2019 – Oct 2026" */
-function formatMonthRange({ startDate, endDate }: DateRange): string {
-  return joinTexts(
-    [startDate, endDate].map((date) => format(parseLocalDate(date), 'MMM yyyy')),
-    ' – ',
-  );
-}
 
 /** Shows no figure that depends on an open question. */
 export function ImportSummaryCard({ sourceLabel, summary, questions }: Props): ReactElement {

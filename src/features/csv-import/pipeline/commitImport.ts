@@ -1,6 +1,6 @@
 import type { ImportOptions } from '@/src/database/queries/garageQueries';
 import type { Repository } from '@/src/database/Repository';
-import type { GarageRecords, OdometerEntry } from '@/src/domain/entities';
+import { createEmptyGarage, type OdometerEntry } from '@/src/domain/entities';
 
 import type { VehiclePlan } from './planImport';
 
@@ -17,14 +17,7 @@ export function commitImport(
     return { ...entry, ...repository.createIdentity(), vehicleId };
   }
 
-  const garage: GarageRecords = {
-    vehicles: [],
-    fuelEntries: [],
-    serviceEntries: [],
-    odometerEntries: [],
-    reminders: [],
-    photos: [],
-  };
+  const garage = createEmptyGarage();
   for (const plan of plans) {
     const vehicle = plan.isNewVehicle
       ? { ...plan.vehicle, ...repository.createIdentity() }
