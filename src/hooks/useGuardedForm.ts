@@ -16,6 +16,7 @@ import { useExclusiveAction } from './useExclusiveAction';
 
 type GuardedForm<Values extends FieldValues, Output> = {
   form: UseFormReturn<Values, unknown, Output>;
+  isSubmitting: boolean;
   /** Validates, then runs `saveOutput`. A failure shows a toast and keeps the input. */
   submitForm(saveOutput: (output: Output) => Promise<void>): Promise<void>;
   /** Call after the write and before navigating: it lifts the guard and blocks further submits. */
@@ -38,7 +39,7 @@ export function useGuardedForm<Values extends FieldValues, Output>(
 ): GuardedForm<Values, Output> {
   const navigation = useNavigation();
   const { requestConfirmation } = useDialogs();
-  const { runAction } = useExclusiveAction();
+  const { isRunning, runAction } = useExclusiveAction();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { isDirty } = useFormState({ control: form.control });
   // A ref, because the navigation after a save starts before the next render.
@@ -59,5 +60,5 @@ export function useGuardedForm<Values extends FieldValues, Output>(
     Keyboard.dismiss();
   }
 
-  return { form, submitForm, finishForm };
+  return { form, isSubmitting: isRunning, submitForm, finishForm };
 }

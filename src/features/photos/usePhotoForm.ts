@@ -20,6 +20,8 @@ type SaveOutput<Output> = (output: Output, photos: PhotoAttachment[]) => Promise
 type PhotoForm<Values extends FieldValues, Output> = {
   form: UseFormReturn<Values, unknown, Output>;
   photoSectionProps: PhotoSectionProps;
+  /** True while a save waits for pending photos, which can take seconds. */
+  isSaveDelayed: boolean;
   /** Runs `saveOutput` once the fields are valid and the pending photos are stored. */
   submitForm(saveOutput: SaveOutput<Output>): Promise<void>;
   finishForm(): void;
@@ -89,6 +91,7 @@ export function usePhotoForm<Values extends FieldValues, Output>(
 
   return {
     ...guardedForm,
+    isSaveDelayed: guardedForm.isSubmitting && pendingCount > 0,
     submitForm,
     photoSectionProps: {
       photos,

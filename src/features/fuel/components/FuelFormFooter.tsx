@@ -8,9 +8,14 @@ import type { FuelInterval } from '@/src/domain/economy';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
 
-type Props = { interval: FuelInterval | null; onNext(): void; onSave(): void };
+type Props = {
+  interval: FuelInterval | null;
+  isSaveDelayed: boolean;
+  onNext(): void;
+  onSave(): void;
+};
 
-export function FuelFormFooter({ interval, onNext, onSave }: Props): ReactElement {
+export function FuelFormFooter({ interval, isSaveDelayed, onNext, onSave }: Props): ReactElement {
   const { vehicle } = useVehicleLog();
   const formatter = useFormatter();
   return (
@@ -29,6 +34,7 @@ export function FuelFormFooter({ interval, onNext, onSave }: Props): ReactElemen
       />
       <Button
         label="Save"
+        isBusy={isSaveDelayed}
         className="min-w-[28%]"
         maxFontScale={COMPACT_MAX_FONT_SCALE}
         onPress={onSave}

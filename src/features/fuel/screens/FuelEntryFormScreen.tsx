@@ -5,7 +5,6 @@ import { DateField } from '@/src/components/common/form/DateField';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
 import { TextField } from '@/src/components/common/form/TextField';
 import { getFuelWording } from '@/src/constants/wording';
-import { previewFuelInterval } from '@/src/domain/economy';
 import type { PhotoAttachment } from '@/src/domain/entities';
 import { useRecordSaver } from '@/src/features/log/useRecordSaver';
 import { useOdometerHint } from '@/src/features/odometer/useOdometerHint';
@@ -35,7 +34,7 @@ export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>)
   const wording = getFuelWording(vehicle.fuelUnit);
   const storedEntry = fuelEntries.find(({ id }) => id === route.params.entryId);
 
-  const { form, photoSectionProps, submitForm, finishForm } = usePhotoForm(
+  const { form, photoSectionProps, isSaveDelayed, submitForm, finishForm } = usePhotoForm(
     createFuelFormSchema(region, today, storedEntry),
     getFuelFormValues(storedEntry, today, formatter),
     { storedPhotos: storedEntry && getPhotos('fuel', storedEntry.id) },
@@ -56,7 +55,7 @@ export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>)
   async function saveEntry(fields: FuelFormOutput, photos: PhotoAttachment[]): Promise<void> {
     const entry = { ...identity, ...fields };
     if (!(await confirmPrice(entry))) return form.setFocus('pricePerUnit');
-    const interval = previewFuelInterval(fuelEntries, entry);
+    const { interval } = preview;
     const toastSuffix = interval ? formatter.formatEconomy(interval.economy, vehicle) : undefined;
     return saveRecord({ kind: 'fuel', entry }, { photos, toastSuffix });
   }
@@ -75,6 +74,7 @@ export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>)
         <FuelFormFooter
           interval={preview.interval}
           onNext={focusNextField}
+          isSaveDelayed={isSaveDelayed}
           onSave={() => submitForm(saveEntry)}
         />
       }

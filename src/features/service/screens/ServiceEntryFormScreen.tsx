@@ -39,7 +39,7 @@ export function ServiceEntryFormScreen({
   const reminder = reminders.find(({ id }) => id === completedReminderId);
   const initialEntry = reminder ? prefillFromReminder(reminder, currentOdometer) : storedEntry;
 
-  const { form, photoSectionProps, submitForm, finishForm } = usePhotoForm(
+  const { form, photoSectionProps, isSaveDelayed, submitForm, finishForm } = usePhotoForm(
     createServiceFormSchema(region, today, storedEntry),
     getServiceFormValues(initialEntry, today, formatter),
     { storedPhotos: storedEntry && getPhotos('service', storedEntry.id) },
@@ -62,7 +62,14 @@ export function ServiceEntryFormScreen({
     <FormLayout
       title={storedEntry ? 'Edit record' : 'Service'}
       subtitle={vehicle.name}
-      footer={<Button label="Save" className="flex-1" onPress={() => submitForm(saveEntry)} />}
+      footer={
+        <Button
+          label="Save"
+          isBusy={isSaveDelayed}
+          className="flex-1"
+          onPress={() => submitForm(saveEntry)}
+        />
+      }
     >
       <ServiceFields form={form} entryId={identity.id} />
       <PhotoSection {...photoSectionProps} />

@@ -33,7 +33,7 @@ export function VehicleForm({ vehicleLog, initialUnits }: Props): ReactElement {
   const vehicle = vehicleLog?.vehicle;
   const isArchived = vehicle?.archived ?? false;
   const [{ id, createdAt }] = useState(() => vehicle ?? repository.createIdentity());
-  const { form, photoSectionProps, submitForm, finishForm } = usePhotoForm(
+  const { form, photoSectionProps, isSaveDelayed, submitForm, finishForm } = usePhotoForm(
     createVehicleFormSchema(region, useToday()),
     getVehicleFormValues(vehicle ?? initialUnits, useFormatter()),
     { storedPhotos: vehicleLog?.getPhotos('vehicle', id), maxCount: 1 },
@@ -63,6 +63,7 @@ export function VehicleForm({ vehicleLog, initialUnits }: Props): ReactElement {
       footer={
         <Button
           label="Save"
+          isBusy={isSaveDelayed}
           className="flex-1"
           onPress={() => saveVehicle(isArchived, 'Vehicle saved')}
         />
