@@ -35,9 +35,11 @@ export type RepositoryDependencies = {
 };
 
 // `synchronous = FULL` makes a commit survive a power loss; `secure_delete` overwrites deleted rows.
+// The page cache may grow to 32 MiB, so that a long history is not read from storage after each save.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32768;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;`;
 
