@@ -1,45 +1,68 @@
 import type { SqlConnection, SqlValue } from './SqlConnection';
 import { type ColumnType, getColumnName, type Table } from './tables';
 
-function getJsonExpression(field: string, type: ColumnType): string {
-  const column = getColumnName(field, type);
+/** A query that yields one SQL value, with the conversion of that value. */
+type ScalarQuery<Result> = { sql: string; decodeResult(value: unknown): Result };
+
+function decodeValue(value: SqlValue, type: ColumnType): unknown {
   switch (type) {
     case 'scalar':
-      return column;
+      return value;
     case 'boolean':
-      return `json(iif(${column}, 'true', 'false'))`;
+      return value === 1;
     case 'money':
-      return `${column} / 100.0`;
+      return Number(value) / 100;
     case 'json':
-      return `json(${column})`;
+      return JSON.parse(String(value));
   }
 }
 
-/** Builds a query for the matching entities as one JSON array, in the table's order. */
-export function buildEntitiesQuery<Entity>(table: Table<Entity>, condition = 'TRUE'): string {
-  const properties = Object.entries<ColumnType>(table.columns).map(
-    ([field, type]) => `'${field}', ${getJsonExpression(field, type)}`,
-  );
-  return `SELECT json_group_array(json_object(${properties.join(', ')}))
-    FROM (SELECT * FROM ${table.name} WHERE ${condition} ORDER BY ${table.orderBy})`;
+/** `json` holds one array per field, each with a value for every row. */
+function decodeEntities<Entity>(table: Table<Entity>, json: string): Entity[] {
+  const valuesByField = JSON.parse(json) as Record<string, SqlValue[]>;
+  const entities: Record<string, unknown>[] = [];
+  for (const [field, type] of Object.entries<ColumnType>(table.columns)) {
+    valuesByField[field]?.forEach((value, rowIndex) => {
+      const entity = (entities[rowIndex] ??= {});
+      entity[field] = decodeValue(value, type);
+    });
+  }
+  return entities as Entity[];
 }
 
 /**
- * Runs `queries` as one statement and parses the JSON value of each. A few strings cross the native
- * boundary much faster than a statement per table with a value per row and column.
+ * Builds a query for the matching entities, in the table's order. One JSON string crosses the native
+ * boundary much faster than a value per row and column, and SQLite builds it fastest by column.
  */
-export async function selectJsonValues<Result>(
-  connection: SqlConnection,
-  queries: Record<keyof Result, string>,
-  parameters: SqlValue[] = [],
-): Promise<Result> {
-  const columns = Object.entries<string>(queries).map(([name, query]) => `(${query}) AS ${name}`);
-  const [row = {}] = await connection.selectRows<object>(
-    `SELECT ${columns.join(', ')}`,
-    parameters,
+export function buildEntitiesQuery<Entity>(
+  table: Table<Entity>,
+  condition = 'TRUE',
+): ScalarQuery<Entity[]> {
+  const properties = Object.entries<ColumnType>(table.columns).map(
+    ([field, type]) => `'${field}', json_group_array(${getColumnName(field, type)})`,
   );
-  const entries = Object.entries(row).map(([name, json]) => [name, JSON.parse(String(json))]);
-  return Object.fromEntries(entries) as Result;
+  return {
+    sql: `SELECT json_object(${properties.join(', ')})
+      FROM (SELECT * FROM ${table.name} WHERE ${condition} ORDER BY ${table.orderBy})`,
+    decodeResult: (json) => decodeEntities(table, String(json)),
+  };
+}
+
+export function buildNumberQuery(sql: string): ScalarQuery<number> {
+  return { sql, decodeResult: Number };
+}
+
+/** Runs `queries` as one statement, because each statement costs several native calls. */
+export async function selectResults<Results>(
+  connection: SqlConnection,
+  queries: { [Name in keyof Results]: ScalarQuery<Results[Name]> },
+  parameters: SqlValue[],
+): Promise<Results> {
+  const namedQueries = Object.entries<ScalarQuery<unknown>>(queries);
+  const sql = `SELECT ${namedQueries.map(([name, query]) => `(${query.sql}) AS ${name}`).join(', ')}`;
+  const [row] = await connection.selectRows<Record<string, SqlValue>>(sql, parameters);
+  const results = namedQueries.map(([name, query]) => [name, query.decodeResult(row?.[name])]);
+  return Object.fromEntries(results) as Results;
 }
 
 /** Returns the only column of the first row of `query`, or null when it has no row. */
@@ -60,12 +83,8 @@ export async function selectEntities<Entity>(
   condition?: string,
   parameters?: SqlValue[],
 ): Promise<Entity[]> {
-  const json = await selectValue<string>(
-    connection,
-    buildEntitiesQuery(table, condition),
-    parameters,
-  );
-  return JSON.parse(json) as Entity[];
+  const { sql, decodeResult } = buildEntitiesQuery(table, condition);
+  return decodeResult(await selectValue(connection, sql, parameters));
 }
 
 export async function selectEntityById<Entity>(

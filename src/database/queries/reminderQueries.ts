@@ -4,12 +4,10 @@ import { applyServiceEdit, resetReminder } from '@/src/domain/reminderReset';
 import { getReminderStates, type ReminderState } from '@/src/domain/reminderStatus';
 
 import type { SqlConnection } from '../SqlConnection';
-import { selectEntities, selectEntityById, selectJsonValues } from '../tableReads';
+import { buildNumberQuery, selectEntities, selectEntityById, selectResults } from '../tableReads';
 import { REMINDERS_TABLE, SERVICE_ENTRIES_TABLE } from '../tables';
 import { upsertEntities } from '../tableWrites';
 import { CURRENT_ODOMETER_QUERY, VEHICLE_REMINDERS_QUERY } from './vehicleQueries';
-
-type ReminderInputs = { reminders: Reminder[]; currentOdometer: number; dueSoonDistance: number };
 
 export function selectLinkedReminders(
   connection: SqlConnection,
@@ -23,12 +21,12 @@ export async function selectReminderStates(
   vehicleId: string,
   today: LocalDate,
 ): Promise<ReminderState[]> {
-  const { reminders, ...distances } = await selectJsonValues<ReminderInputs>(
+  const { reminders, ...distances } = await selectResults(
     connection,
     {
       reminders: VEHICLE_REMINDERS_QUERY,
       currentOdometer: CURRENT_ODOMETER_QUERY,
-      dueSoonDistance: 'SELECT dueSoonDistance FROM settings',
+      dueSoonDistance: buildNumberQuery('SELECT dueSoonDistance FROM settings'),
     },
     [vehicleId],
   );

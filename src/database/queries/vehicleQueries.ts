@@ -1,5 +1,4 @@
 import {
-  type GarageRecords,
   type PhotoAttachment,
   type Vehicle,
   type VehicleHistory,
@@ -9,7 +8,13 @@ import {
 import { getMonthStart, type LocalDate } from '@/src/domain/localDate';
 
 import type { SqlConnection } from '../SqlConnection';
-import { buildEntitiesQuery, selectEntities, selectJsonValues, selectValue } from '../tableReads';
+import {
+  buildEntitiesQuery,
+  buildNumberQuery,
+  selectEntities,
+  selectResults,
+  selectValue,
+} from '../tableReads';
 import {
   ENTRY_TABLE_NAMES,
   FUEL_ENTRIES_TABLE,
@@ -52,7 +57,9 @@ const VEHICLE_PHOTOS_CONDITION = `?1 = coalesce(
   (SELECT vehicleId FROM fuelEntries WHERE fuelEntries.id = ownerFuelEntryId),
   (SELECT vehicleId FROM serviceEntries WHERE serviceEntries.id = ownerServiceEntryId)
 )`;
-export const CURRENT_ODOMETER_QUERY = `SELECT ${CURRENT_ODOMETER_SQL} FROM vehicles WHERE id = ?1`;
+export const CURRENT_ODOMETER_QUERY = buildNumberQuery(
+  `SELECT ${CURRENT_ODOMETER_SQL} FROM vehicles WHERE id = ?1`,
+);
 export const VEHICLE_REMINDERS_QUERY = buildEntitiesQuery(REMINDERS_TABLE, VEHICLE_CONDITION);
 
 export async function selectVehicleSummaries(
@@ -82,9 +89,7 @@ export async function selectVehicleHistory(
   connection: SqlConnection,
   vehicleId: string,
 ): Promise<VehicleHistory | null> {
-  const { vehicles, ...history } = await selectJsonValues<
-    GarageRecords & { currentOdometer: number }
-  >(
+  const { vehicles, ...history } = await selectResults(
     connection,
     {
       vehicles: buildEntitiesQuery(VEHICLES_TABLE, 'id = ?1'),
