@@ -7,7 +7,10 @@ async function openFuelEntry(page) {
 
 /** Returns the decoded size and the bytes of the photo on the record's detail screen. */
 function readDisplayedPhoto(page) {
-  const image = page.getByRole('button', { name: /photo 1/i }).locator('img');
+  const image = page
+    .getByRole('button', { name: /photo 1/i })
+    .locator('..')
+    .locator('img');
   return image.evaluate(async (element) => {
     await element.decode();
     const bytes = new Uint8Array(await (await fetch(element.src)).arrayBuffer());

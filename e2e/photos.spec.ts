@@ -27,6 +27,7 @@ async function attachImages(page, sizes) {
 function getNaturalSize(page, photoNumber) {
   return page
     .getByRole('button', { name: `View photo ${photoNumber}` })
+    .locator('..')
     .locator('img')
     .evaluate((image) => [image.naturalWidth, image.naturalHeight]);
 }

@@ -29,7 +29,7 @@ export async function visitForms(page, checkState) {
   await checkState('reading');
   await pressButton(page, 'Close');
 
-  await pressControl(page, 'tab', /^Reminders/);
+  await pressControl(page, 'tab', /Reminders$/);
   await pressButton(page, /^Edit Oil change/);
   await checkState('reminder');
   await pressButton(page, 'Close');

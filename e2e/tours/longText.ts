@@ -55,6 +55,6 @@ export async function visitLongText(page, checkState) {
   await pressButton(page, 'Back');
   await pressControl(page, 'tab', 'Stats');
   await checkState('stats');
-  await pressControl(page, 'tab', /^Reminders/);
+  await pressControl(page, 'tab', /Reminders$/);
   await checkState('reminders');
 }

@@ -40,7 +40,7 @@ export async function visitVehicles(page, checkState) {
   await pressButton(page, 'Open Blue hatch');
   await visitLog(page, checkState);
   await visitStats(page, checkState);
-  await pressControl(page, 'tab', /^Reminders/);
+  await pressControl(page, 'tab', /Reminders$/);
   await checkState('reminders');
   await pressButton(page, 'Back');
 

@@ -66,7 +66,7 @@ export function VehicleTabs(): ReactElement {
           options={{
             tabBarIcon: createIconRenderer('notifications-outline'),
             tabBarBadge: dueCount > 0 ? dueCount : undefined,
-            tabBarAccessibilityLabel: dueCount > 0 ? `Reminders, ${dueCount} due` : undefined,
+            tabBarAccessibilityLabel: dueCount > 0 ? `Due: ${dueCount}, Reminders` : undefined,
           }}
         />
       </Tabs.Navigator>

@@ -54,7 +54,7 @@ test('check 2: an added vehicle appears on a card with its odometer', async () =
   await pressControl('radio', 'US gallons');
   await pressButton('Save');
 
-  expect(screen.getByRole('button', { name: 'Open Blue hatch' })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Open Blue hatch/ })).toBeVisible();
   expect(screen.getByText('42,000 mi')).toBeVisible();
 });
 
@@ -72,7 +72,7 @@ test('check 3: switching the display to L/100km shows 7.8', async () => {
   await pressButton(/^Economy/);
   await pressControl('radio', 'L/100km');
   await pressButton('Back');
-  await pressButton('Open Blue hatch');
+  await pressButton(/^Open Blue hatch/);
 
   expect(getFuelRow('42,300 mi')).toHaveTextContent(/7\.8 L\/100km$/);
 });

@@ -81,7 +81,7 @@ test('converts to the units of the chosen vehicle', async () => {
   const text = 'Date,Odometer (km),Litres\n2024-03-05,16093.44,37.854118';
   const { repository } = await pickFile(text, {});
 
-  await pressButton('Vehicle, New: My car');
+  await pressButton(/^Vehicle, New: My car/);
   await pressControl('radio', 'Blue hatch');
   expect(screen.getByText('Converted to mi and gal')).toBeOnTheScreen();
   await pressButton('Import 1 record');
@@ -118,7 +118,7 @@ test('asks about an ambiguous column before the preview', async () => {
   await pickFile('Date,Odometer (mi),Gallons,Price\n2024-03-05,42000,10,3.5');
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 
-  await pressButton('Unit price, Choose a column');
+  await pressButton(/^Unit price, Choose a column/);
   await pressButton('Price');
   await pressButton('Continue');
 
@@ -129,7 +129,7 @@ test('lets the owner change a matched column', async () => {
   await pickFile('Date,Odometer (mi),Gallons,Cost,Card\n2024-03-05,42000,10,35,33');
 
   await pressButton('Columns, 4 of 5 matched');
-  await pressButton('Total cost, Cost');
+  await pressButton(/^Total cost, Cost/);
   await pressControl('radio', 'Card');
   await pressButton('Continue');
 

@@ -142,7 +142,7 @@ describe('saving', () => {
     await addFuelEntry(VALID_FIELDS);
     setTimeZone('Asia/Tokyo');
     await relaunchApp();
-    await pressButton('Open Blue hatch');
+    await pressButton(/^Open Blue hatch/);
     expect(screen.getByText('Dec 31 · 42,300 mi')).toBeVisible();
   });
 });
@@ -260,7 +260,7 @@ describe('for an electric vehicle', () => {
     await fillFields({ Odometer: '42200', Energy: '50', Price: '0.20' });
     await pressButton('Save');
     expect(getRecordRowLabels()).toContain(
-      'Charge · 50.0 kWh, Oct 24 · 42,200 mi, $10.00, 4.0 mi/kWh',
+      'Charge · 50.0 kWh, $10.00, Oct 24 · 42,200 mi, 4.0 mi/kWh',
     );
   });
 });

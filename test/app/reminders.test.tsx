@@ -46,7 +46,7 @@ describe('due reminders', () => {
 
   test('are counted on the tab', async () => {
     await renderVehicleHome({ reminders });
-    expect(screen.getByRole('button', { name: 'Reminders, 2 due' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Due: 2, Reminders' })).toBeVisible();
   });
 
   test('are listed most urgent first, one tap from the banner', async () => {

@@ -55,7 +55,7 @@ test('saves an expense without an odometer', async () => {
   await openServiceForm(['Insurance']);
   await fillFields({ Cost: '640' });
   await pressButton('Save');
-  expect(getRecordRowLabels()).toEqual(['Insurance, Oct 24, $640.00']);
+  expect(getRecordRowLabels()).toEqual(['Insurance, $640.00, Oct 24']);
 });
 
 test.each([

@@ -46,7 +46,7 @@ test('recovers from a failed read through Retry', async () => {
   jest
     .spyOn(adapters.sqlConnection, 'selectRows')
     .mockRejectedValueOnce(new Error('Injected failure: read'));
-  await pressButton('Open Blue hatch');
+  await pressButton(/^Open Blue hatch/);
   await pressButton('Retry');
   expect(screen.getByText('No records yet')).toBeVisible();
 });

@@ -214,7 +214,7 @@ describe('economy', () => {
   test('the best tank opens its fill-up', async () => {
     await renderStats(HISTORY);
 
-    await pressButton('Best tank, 36.0 MPG, Oct 10, 2026');
+    await pressButton('Best tank, Oct 10, 2026, 36.0 MPG');
 
     expect(screen.getByText('Harbor Road')).toBeVisible();
   });
@@ -222,7 +222,7 @@ describe('economy', () => {
   test('in L/100km the best tank has the lowest value', async () => {
     await renderStats({ ...HISTORY, vehicles: [METRIC_VEHICLE] });
 
-    expect(screen.getByRole('button', { name: /^Best tank, 2.8 L\/100km/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Best tank, .*, 2.8 L\/100km/ })).toBeVisible();
     expect(screen.getByRole('button', { name: /^Worst tank, 3.3 L\/100km/ })).toBeVisible();
   });
 });

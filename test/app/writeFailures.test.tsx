@@ -45,7 +45,7 @@ const BACKUP_DOCUMENT = createBackupDocument({
 });
 
 async function openServiceDetail() {
-  await pressButton('Open Blue hatch');
+  await pressButton(/^Open Blue hatch/);
   await pressButton(/^Oil and filter/);
 }
 
@@ -79,7 +79,7 @@ const SCENARIOS = {
   },
   'deleting a vehicle': {
     async openScreen() {
-      await pressButton('Open Blue hatch');
+      await pressButton(/^Open Blue hatch/);
       await pressButton('Edit vehicle');
       await pressButton('Delete vehicle');
       await fillFields({ 'Type “Blue hatch” to confirm': 'Blue hatch' });

@@ -6,12 +6,12 @@ import { fillFields, pressButton } from './userActions';
 /** Renders the app and opens the Log of the default vehicle. */
 export async function renderVehicleHome(records = {}, adapters) {
   const app = await renderApp(records, adapters);
-  await pressButton('Open Blue hatch');
+  await pressButton(/^Open Blue hatch/);
   return app;
 }
 
 export function openTab(name) {
-  return pressButton(new RegExp(`^${name},`));
+  return pressButton(new RegExp(`^(Due: \\d+, )?${name}(,|$)`));
 }
 
 /** Starts from the Garage. */

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { joinLabels } from '@/src/lib/joinLabels';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -24,7 +26,7 @@ export function MenuRow({
   return (
     <Pressable
       role="button"
-      aria-label={value === undefined ? label : `${label}, ${value}`}
+      aria-label={joinLabels(label, value)}
       onPress={() => onPress()}
       className={`min-h-14 flex-row items-center gap-3 border-border bg-surface px-4 py-2 active:bg-surface-muted ${hasDivider ? 'border-b' : ''}`}
     >

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { joinLabels } from '@/src/lib/joinLabels';
+
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { DialogCard } from './DialogCard';
@@ -35,9 +37,8 @@ export function ChoiceDialog<Value>({
           <Pressable
             key={index}
             role={hasSelection ? 'radio' : 'button'}
-            aria-label={label}
+            aria-label={joinLabels(label, description)}
             aria-checked={hasSelection ? isSelected : undefined}
-            accessibilityHint={description}
             onPress={() => onClose(value)}
             className="min-h-14 flex-row items-center gap-3 border-t border-border px-5 py-2.5 active:bg-surface-muted"
           >

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
+import { joinLabels } from '@/src/lib/joinLabels';
+
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { FieldRow, type FieldRowProps } from './FieldRow';
@@ -23,7 +25,7 @@ export function PickerRow({
   return (
     <Pressable
       role="button"
-      aria-label={`${rowProps.label}, ${value}`}
+      aria-label={joinLabels(rowProps.label, value, rowProps.error ?? rowProps.hint)}
       onPress={() => onPress()}
       className="active:opacity-60"
     >

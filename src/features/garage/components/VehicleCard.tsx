@@ -9,6 +9,7 @@ import { VehicleThumbnail } from '@/src/features/photos/components/VehicleThumbn
 import { describeVehicleModel } from '@/src/features/vehicles/describeVehicleModel';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useIsNarrow } from '@/src/hooks/useIsNarrow';
+import { joinLabels } from '@/src/lib/joinLabels';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { selectVehicle } from '@/src/stores/selectedVehicleStore';
 
@@ -36,8 +37,7 @@ export function VehicleCard({ garageVehicle, action }: Props): ReactElement {
     <Card className="px-4">
       <Pressable
         role="button"
-        aria-label={`Open ${vehicle.name}`}
-        accessibilityHint={[modelDescription, vehicle.plate, dueLabel].filter(Boolean).join(', ')}
+        aria-label={joinLabels(`Open ${vehicle.name}`, vehicle.plate, modelDescription, dueLabel)}
         onPress={openVehicle}
         className="flex-row items-center gap-3 pb-3.5 pt-4 active:opacity-60"
       >
@@ -51,13 +51,13 @@ export function VehicleCard({ garageVehicle, action }: Props): ReactElement {
               {vehicle.name}
             </AppText>
             {vehicle.plate ? <PlateBadge plate={vehicle.plate} /> : null}
-            {isNarrow && dueBadge}
           </View>
           {modelDescription !== '' && (
             <AppText variant="label" color="text-secondary" numberOfLines={2} className="mt-0.5">
               {modelDescription}
             </AppText>
           )}
+          {isNarrow && dueBadge && <View className="mt-1 items-start">{dueBadge}</View>}
         </View>
         {!isNarrow && dueBadge}
       </Pressable>

@@ -13,6 +13,7 @@ import { useFormatter } from '@/src/hooks/useFormatter';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { formatDate, formatMonthDay } from '@/src/lib/dateFormatting';
 import type { Formatter } from '@/src/lib/formatter';
+import { joinLabels } from '@/src/lib/joinLabels';
 
 import { getRecordAppearance } from '../recordAppearance';
 
@@ -63,7 +64,14 @@ export function RecordRow(props: Props): ReactElement {
   return (
     <Pressable
       role={onPress ? 'button' : 'group'}
-      aria-label={Object.values(texts).filter(Boolean).join(', ')}
+      aria-label={joinLabels(
+        texts.title,
+        texts.cost,
+        texts.subtitle,
+        texts.economy,
+        texts.photos,
+        texts.warning,
+      )}
       onPress={() => onPress?.(record)}
       className={`min-h-16 flex-row items-center gap-3 border-b border-border bg-surface px-4 py-2.5 ${onPress ? 'active:bg-surface-muted' : ''}`}
     >
@@ -83,7 +91,12 @@ export function RecordRow(props: Props): ReactElement {
           <AppText variant="label" color="text-secondary" className="shrink">
             {texts.subtitle}
           </AppText>
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row-reverse items-center gap-2 self-start">
+            {texts.economy !== null && (
+              <AppText variant="label" color={economyColor} isTabular>
+                {texts.economy}
+              </AppText>
+            )}
             {texts.photos !== null && (
               <View className="flex-row items-center gap-1">
                 <Icon name="image-outline" size={14} color="text-secondary" />
@@ -91,11 +104,6 @@ export function RecordRow(props: Props): ReactElement {
                   {photoCount}
                 </AppText>
               </View>
-            )}
-            {texts.economy !== null && (
-              <AppText variant="label" color={economyColor} isTabular>
-                {texts.economy}
-              </AppText>
             )}
           </View>
         </View>

@@ -76,15 +76,19 @@ export function PhotoThumbnail({ photos, index, onRemove }: ThumbnailProps): Rea
   if (!photo) throw new RangeError(`Photo not found: index=${index}`);
   return (
     <View>
-      <TileButton
-        label={`View photo ${index + 1}`}
-        onPress={() => navigation.navigate('PhotoGallery', { photos, initialIndex: index })}
-      >
+      <View className={TILE_CLASS}>
         <PhotoImage
           photoId={photo.id}
           placeholder={<TileCaption icon={MISSING_PHOTO_ICON} caption="Missing" />}
         />
-      </TileButton>
+        {/* A sibling of the image, so that screen readers also reach the placeholder's caption. */}
+        <Pressable
+          role="button"
+          aria-label={`View photo ${index + 1}`}
+          onPress={() => navigation.navigate('PhotoGallery', { photos, initialIndex: index })}
+          className="absolute inset-0 active:bg-black/20"
+        />
+      </View>
       {onRemove && (
         <Pressable
           role="button"

@@ -15,6 +15,7 @@ import { SERVICE_TYPE_LABELS } from '@/src/domain/serviceTypes';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useIsLargeText } from '@/src/hooks/useIsLargeText';
 import { useIsNarrow } from '@/src/hooks/useIsNarrow';
+import { joinLabels } from '@/src/lib/joinLabels';
 import { useRootNavigation } from '@/src/navigation/routes';
 import { useToday } from '@/src/providers/TodayProvider';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
@@ -39,6 +40,7 @@ export function ReminderCard({ state }: Props): ReactElement {
   const { reminder, nextDeadline } = state;
   const { label: statusLabel, tone, barColor } = STATUS_STYLES[state.status];
   const intervalText = describeInterval(reminder, vehicle, formatter);
+  const subtitle = `${SERVICE_TYPE_LABELS[reminder.type]} · every ${intervalText}`;
   const dueText = describeDueValues(state, vehicle, formatter);
   const estimatedDate = estimateDueDate(state, getOdometerReadings(records), today);
 
@@ -46,7 +48,7 @@ export function ReminderCard({ state }: Props): ReactElement {
     <Card className="px-4 pb-4">
       <Pressable
         role="button"
-        aria-label={`Edit ${reminder.title}, ${statusLabel}`}
+        aria-label={joinLabels(`Edit ${reminder.title}`, subtitle, statusLabel)}
         onPress={() => navigation.navigate('ReminderForm', { reminderId: reminder.id })}
         className="flex-row items-center gap-3 pb-3 pt-4 active:opacity-60"
       >
@@ -54,7 +56,7 @@ export function ReminderCard({ state }: Props): ReactElement {
         <View className="flex-1">
           <AppText weight="semibold">{reminder.title}</AppText>
           <AppText variant="label" color="text-secondary">
-            {`${SERVICE_TYPE_LABELS[reminder.type]} · every ${intervalText}`}
+            {subtitle}
           </AppText>
         </View>
         <Badge label={statusLabel} tone={tone} />

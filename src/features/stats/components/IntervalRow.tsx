@@ -27,7 +27,7 @@ export function IntervalRow({ label, icon, tone, interval, units }: Props): Reac
   return (
     <Pressable
       role="button"
-      aria-label={`${label}, ${economyText}, ${dateText}`}
+      aria-label={`${label}, ${dateText}, ${economyText}`}
       onPress={() =>
         navigation.navigate('RecordDetail', { kind: 'fuel', entryId: interval.closingEntryId })
       }
