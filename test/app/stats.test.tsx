@@ -223,7 +223,7 @@ describe('economy', () => {
     await renderStats({ ...HISTORY, vehicles: [METRIC_VEHICLE] });
 
     expect(screen.getByRole('button', { name: /^Best tank, .*, 2.8 L\/100km/ })).toBeVisible();
-    expect(screen.getByRole('button', { name: /^Worst tank, 3.3 L\/100km/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Worst tank, .*, 3.3 L\/100km/ })).toBeVisible();
   });
 });
 
