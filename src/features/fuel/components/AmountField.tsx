@@ -54,7 +54,7 @@ export function AmountField({
       inputMode="decimal"
       // With focus the calculated text is only a placeholder, so that typing replaces it.
       value={isCalculated && !isFocused ? resolvedText : typedText}
-      placeholder={resolvedText}
+      placeholder={resolvedText ?? formatter.formatNumber(0, 2)}
       hint={isOverruled ? `Saved as ${resolvedText} to match the total` : calculatedHint}
       trailing={
         isCalculated && hasRoomForBadge && <Badge label={CALCULATED_LABEL} tone="primary" />

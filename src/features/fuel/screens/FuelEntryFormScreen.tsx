@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 
 import { DateField } from '@/src/components/common/form/DateField';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
-import { TextField } from '@/src/components/common/form/TextField';
 import { getFuelWording } from '@/src/constants/wording';
 import type { PhotoAttachment } from '@/src/domain/entities';
 import { useRecordSaver } from '@/src/features/log/useRecordSaver';
+import { OdometerField } from '@/src/features/odometer/components/OdometerField';
 import { useOdometerHint } from '@/src/features/odometer/useOdometerHint';
 import { PhotoSection } from '@/src/features/photos/components/PhotoSection';
 import { usePhotoForm } from '@/src/features/photos/usePhotoForm';
@@ -80,13 +80,10 @@ export function FuelEntryFormScreen({ route }: RootScreenProps<'FuelEntryForm'>)
       }
     >
       <DateField control={control} name="date" label="Date" />
-      <TextField
+      <OdometerField
         control={control}
         name="odometer"
-        label="Odometer"
         hint={odometerHint}
-        unit={vehicle.distanceUnit}
-        inputMode="decimal"
         autoFocus={!storedEntry}
         onFocusChange={(isFocused) => trackFocus('odometer', isFocused)}
       />

@@ -6,7 +6,6 @@ import { z } from 'zod';
 import { Button } from '@/src/components/common/Button';
 import { DateField } from '@/src/components/common/form/DateField';
 import { FormLayout } from '@/src/components/common/form/FormLayout';
-import { TextField } from '@/src/components/common/form/TextField';
 import { useRecordSaver } from '@/src/features/log/useRecordSaver';
 import { useFormatter } from '@/src/hooks/useFormatter';
 import { useGuardedForm } from '@/src/hooks/useGuardedForm';
@@ -16,6 +15,7 @@ import { useAdapters } from '@/src/providers/ServicesProvider';
 import { useToday } from '@/src/providers/TodayProvider';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
 
+import { OdometerField } from '../components/OdometerField';
 import { ReadingNotice } from '../components/ReadingNotice';
 import { useOdometerHint } from '../useOdometerHint';
 
@@ -61,15 +61,7 @@ export function OdometerEntryFormScreen({
       footer={<Button label="Save" className="flex-1" onPress={saveEntry} />}
     >
       <DateField control={control} name="date" label="Date" />
-      <TextField
-        control={control}
-        name="odometer"
-        label="Odometer"
-        hint={odometerHint}
-        unit={vehicle.distanceUnit}
-        inputMode="decimal"
-        autoFocus
-      />
+      <OdometerField control={control} name="odometer" hint={odometerHint} autoFocus />
       <View className="p-4">
         <ReadingNotice />
       </View>

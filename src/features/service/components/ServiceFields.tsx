@@ -5,6 +5,7 @@ import { DateField } from '@/src/components/common/form/DateField';
 import { TextField } from '@/src/components/common/form/TextField';
 import { buildServiceTitle, isExpenseOnly, type ServiceType } from '@/src/domain/serviceTypes';
 import { RecentValueChips } from '@/src/features/log/components/RecentValueChips';
+import { OdometerField } from '@/src/features/odometer/components/OdometerField';
 import { useOdometerHint } from '@/src/features/odometer/useOdometerHint';
 import { useVehicleLog } from '@/src/providers/VehicleLogProvider';
 import { useSettingsStore } from '@/src/stores/settingsStore';
@@ -16,7 +17,7 @@ type Props = { form: ServiceForm; entryId: string };
 
 export function ServiceFields({ form, entryId }: Props): ReactElement {
   const { control } = form;
-  const { vehicle, serviceEntries } = useVehicleLog();
+  const { serviceEntries } = useVehicleLog();
   const currencySymbol = useSettingsStore((settings) => settings.currencySymbol);
   const { field: typesField, fieldState: typesState } = useController({ control, name: 'types' });
   const [date, odometerText, shop] = useWatch({ control, name: ['date', 'odometer', 'shop'] });
@@ -46,14 +47,11 @@ export function ServiceFields({ form, entryId }: Props): ReactElement {
       />
       <TextField control={control} name="title" label="Title" placeholder="What was done" />
       <DateField control={control} name="date" label="Date" />
-      <TextField
+      <OdometerField
         control={control}
         name="odometer"
-        label="Odometer"
         hint={odometerHint}
         placeholder={isExpenseOnly(typesField.value) ? 'Optional' : 'Required'}
-        unit={vehicle.distanceUnit}
-        inputMode="decimal"
       />
       <TextField
         control={control}
