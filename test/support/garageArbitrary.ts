@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { LIMITS } from '@/src/domain/entities';
+import { createEmptyGarage, LIMITS } from '@/src/domain/entities';
 import { SERVICE_TYPES } from '@/src/domain/serviceTypes';
 import { DISTANCE_UNITS, ECONOMY_DISPLAYS, FUEL_UNITS } from '@/src/domain/units';
 
@@ -91,14 +91,7 @@ const vehicleTree = fc.record({
 });
 
 function flattenVehicleTrees(trees) {
-  const records = {
-    vehicles: [],
-    fuelEntries: [],
-    serviceEntries: [],
-    odometerEntries: [],
-    reminders: [],
-    photos: [],
-  };
+  const records = createEmptyGarage();
 
   // Ids repeat across lists, which the format allows.
   function addRecord(listName, { photos = [], ...fields }, ownerType) {
