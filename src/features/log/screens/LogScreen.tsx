@@ -45,8 +45,7 @@ export function LogScreen({ route }: Props): ReactElement {
   }
   const scrollToSavedEntry = useEffectEvent(() => {
     const index = rows.findIndex((row) => row.kind !== 'month' && row.entry.id === savedEntryId);
-    // The preceding row stays in view; for the newest entry that is its month heading.
-    if (index > 0) void listRef.current?.scrollToIndex({ index: index - 1 });
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   });
   useEffect(() => {
     if (savedEntryId !== undefined) scrollToSavedEntry();
