@@ -5,6 +5,7 @@ import { findChromiumPath, PREVIEW_URL } from './scripts/support/previewEnvironm
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
