@@ -24,6 +24,13 @@ async function renderRecordDetail(changeFiles = () => {}) {
   return adapters;
 }
 
+/** Returns the native view that holds a photo's button and its image or placeholder. */
+function getPhotoTile(photoNumber) {
+  let ancestor = screen.getByRole('button', { name: `View photo ${photoNumber}` }).parent;
+  while (ancestor.type !== 'View') ancestor = ancestor.parent;
+  return ancestor;
+}
+
 describe('Record Detail', () => {
   test('displays the photos after the documents directory has moved', async () => {
     const adapters = await renderRecordDetail((fileStore) =>
@@ -34,13 +41,13 @@ describe('Record Detail', () => {
 
   test('shows a placeholder for a missing file', async () => {
     await renderRecordDetail(({ deleteFile, getUri }) => deleteFile(getUri('photos', 'pump.jpg')));
-    expect(screen.getByText('Missing')).toBeVisible();
+    expect(getPhotoTile(2)).toHaveTextContent(/Missing/);
   });
 
   test('shows a placeholder for a file that cannot be decoded', async () => {
     await renderRecordDetail();
     act(() => screen.UNSAFE_getAllByType(Image)[0].props.onError({ error: 'Injected failure' }));
-    expect(screen.getByText('Missing')).toBeVisible();
+    expect(getPhotoTile(1)).toHaveTextContent(/Missing/);
   });
 });
 
